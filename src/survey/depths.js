@@ -1,0 +1,26 @@
+import { roundTo } from '../tools/numbers'
+import { wholeMillimetres } from '../tools/units'
+
+/**
+ * @typedef {{ topDepthM: number, bottomDepthM: number, intervalM: number }} Geometry A borehole or a survey.
+ * Its depths are numbered in the order they are read: index 0 is the bottom.
+ */
+
+export const TARGET_TOLERANCE_M = 0.05
+
+export function depthCount ({ topDepthM, bottomDepthM, intervalM }) {
+  return Math.round((bottomDepthM - topDepthM) / intervalM) + 1
+}
+
+export function depthAt ({ bottomDepthM, intervalM }, index) {
+  return Math.max(0, roundTo(bottomDepthM - index * intervalM, 6))
+}
+
+/** The index of the nearest depth on the grid, which may lie beyond either end. */
+export function indexOfDepth ({ bottomDepthM, intervalM }, depthM) {
+  return roundTo((bottomDepthM - depthM) / intervalM, 0)
+}
+
+export function isOnTarget (depthM, targetM) {
+  return Math.abs(wholeMillimetres(depthM) - wholeMillimetres(targetM)) <= wholeMillimetres(TARGET_TOLERANCE_M)
+}
