@@ -51,6 +51,7 @@ export default [
       'react/prop-types': 'off',
       '@stylistic/arrow-parens': ['error', 'as-needed'],
       '@stylistic/jsx-one-expression-per-line': 'off',
+      '@stylistic/list-style': 'off',
       '@stylistic/max-len': ['error', { code: 140, ignoreUrls: true, ignoreRegExpLiterals: true }],
       '@stylistic/multiline-ternary': 'off',
       '@stylistic/operator-linebreak': ['error', 'after', { overrides: { '?': 'before', ':': 'before' } }],
