@@ -14,14 +14,17 @@ const VIBRATIONS = {
  */
 export function createCues () {
   // AppDelegate.swift sets iOS's audio category: to mix, Sound.setCategory adds an option that is only valid for recording.
-  const sounds = Object.fromEntries(Object.keys(VIBRATIONS).map(cue => [cue, new Sound(`cue_${cue}.wav`, Sound.MAIN_BUNDLE)]))
   let latest
 
   return {
     play (cue) {
-      latest?.stop()
-      latest = sounds[cue]
-      latest.play()
+      // No sound stays loaded: on iOS the library replays the last one after a call or a change of headset, a false "pull up".
+      latest?.release()
+      const sound = new Sound(`cue_${cue}.wav`, Sound.MAIN_BUNDLE, () => {
+        if (sound === latest) sound.play(() => sound.release())
+        else sound.release()
+      })
+      latest = sound
 
       // iOS ignores a pattern while another is running.
       Vibration.cancel()

@@ -8,29 +8,55 @@ import { createCues } from './cues'
 
 jest.mock('react-native-sound', () => class FakeSound {
   static MAIN_BUNDLE = '/Keyway.app'
-  static playing = new Set()
+  static loaded = new Set()
 
-  constructor (name, folder) {
-    this.play = () => FakeSound.playing.add(`${folder}/${name}`)
-    this.stop = () => FakeSound.playing.delete(`${folder}/${name}`)
+  constructor (name, folder, onLoad) {
+    this.path = `${folder}/${name}`
+    setTimeout(() => {
+      FakeSound.loaded.add(this)
+      onLoad(null)
+    }, 10)
+  }
+
+  play (onEnd) {
+    this.isPlaying = true
+    setTimeout(onEnd, 500)
+  }
+
+  release () {
+    FakeSound.loaded.delete(this)
   }
 })
 
 const CUES = ['saved', 'attention', 'finished']
+const playing = () => [...Sound.loaded].filter(sound => sound.isPlaying).map(sound => sound.path)
+
+jest.useFakeTimers()
 
 beforeEach(() => {
-  Sound.playing.clear()
+  Sound.loaded.clear()
+  jest.clearAllTimers()
   jest.clearAllMocks()
 })
 
-it('plays one bundled sound at a time', () => {
+it.each(CUES)('plays the bundled sound for %s, then unloads it', cue => {
+  createCues().play(cue)
+  jest.advanceTimersByTime(100)
+  expect(playing()).toEqual([`/Keyway.app/cue_${cue}.wav`])
+  expect(existsSync(join(__dirname, '../../assets/sounds', basename(playing()[0])))).toBe(true)
+
+  jest.runAllTimers()
+  expect(Sound.loaded.size).toBe(0)
+})
+
+it.each([['loading', 0], ['playing', 100]])('cuts off a cue that is still %s', (_, afterMs) => {
   const cues = createCues()
-  for (const cue of CUES) {
-    cues.play(cue)
-    const playing = [...Sound.playing]
-    expect(playing).toEqual([`/Keyway.app/cue_${cue}.wav`])
-    expect(existsSync(join(__dirname, '../../assets/sounds', basename(playing[0])))).toBe(true)
-  }
+  cues.play('saved')
+  jest.advanceTimersByTime(afterMs)
+  cues.play('finished')
+  jest.advanceTimersByTime(100)
+  expect(playing()).toEqual(['/Keyway.app/cue_finished.wav'])
+  expect(Sound.loaded.size).toBe(1)
 })
 
 it.each([
