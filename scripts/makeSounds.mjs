@@ -1,7 +1,8 @@
-// Writes the cue sounds in assets/sounds. The tones lie at 1.3-3.2 kHz, where phone speakers are loudest and hearing is
-// keenest, and each cue has its own rhythm, so that it can be told apart through wind.
+// Writes the cue sounds. The tones lie at 1.3-3.2 kHz, where phone speakers are loudest and hearing is keenest,
+// and each cue has its own rhythm, so that it can be told apart through wind.
 import { writeFileSync } from 'node:fs'
 
+const FOLDERS = ['assets/sounds', 'android/app/src/main/res/raw']
 const SAMPLE_RATE = 22050
 const FADE_MS = 6
 const PEAK = 0.9 * 0x7fff
@@ -46,5 +47,6 @@ function toWav (samples) {
 
 for (const [cue, notes] of Object.entries(CUES)) {
   // A sleeping speaker swallows the first moments, so each cue opens with silence.
-  writeFileSync(new URL(`../assets/sounds/cue_${cue}.wav`, import.meta.url), toWav([rest(60), ...notes].flatMap(render)))
+  const wav = toWav([rest(60), ...notes].flatMap(render))
+  FOLDERS.forEach(folder => writeFileSync(new URL(`../${folder}/cue_${cue}.wav`, import.meta.url), wav))
 }

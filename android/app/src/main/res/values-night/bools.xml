@@ -1,0 +1,3 @@
+<resources>
+    <bool name="ground_is_light">false</bool>
+</resources>
