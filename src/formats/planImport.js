@@ -70,7 +70,7 @@ function identityOf (survey) {
   return {
     // A GKN header loses line breaks, outer spaces and trailing commas.
     serial: survey.probeSerial.replace(/[\s,]/g, '').toUpperCase(),
-    instant: start.valueOf(),
+    instant: start.unix(),
     clockTime: start.format('YYYY-MM-DD HH:mm:ss'),
     isFromGkn: isFromGkn(survey)
   }

@@ -1,7 +1,7 @@
 import Papa from 'papaparse'
 
 import { MAX_DEPTHS } from '../survey/limits'
-import { hasNoValue, parseNumber } from './cells'
+import { parseNumber } from './cells'
 import { FormatError } from './FormatError'
 
 /** @typedef {{ line: number, cells: string[] }} TableRow `line` counts as a spreadsheet does: a quoted line break adds none. */
@@ -11,6 +11,8 @@ export const OPENING_LENGTH = 16_000
 
 // Room for a title, a header and a footer around the largest survey.
 const MAX_ROWS = MAX_DEPTHS + 100
+
+const SUMMARY_LABEL = /^\s*(total|sum|mean|average)/i
 
 export const isBlank = text => text.trim() === ''
 
@@ -47,6 +49,6 @@ export function checkNothingBeyond ({ line, cells }, columnCount) {
 // Numbers beside a mistyped or missing depth are a damaged row, to be refused and not passed over.
 function isFooter ({ cells }, depthPosition) {
   const depth = cells[depthPosition] ?? ''
-  const isLabelled = /^[a-z]{3}/i.test(depth.trim()) && !hasNoValue(depth)
-  return isLabelled || cells.every(text => Number.isNaN(parseNumber(text)))
+  const isNumber = text => !Number.isNaN(parseNumber(text))
+  return SUMMARY_LABEL.test(depth) || (!isNumber(depth) && cells.filter(isNumber).length < 2)
 }

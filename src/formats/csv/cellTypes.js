@@ -60,7 +60,7 @@ export const dateOnly = {
 export const timestamp = {
   write: String,
   read (cell) {
-    const time = cell.text.trim().toUpperCase().replace(' ', 'T')
+    const time = cell.text.trim().toUpperCase().replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2')
     const [, clockTime, day] = TIMESTAMP.exec(time) ?? []
     if (!clockTime || new Date(`${clockTime}Z`).getUTCDate() !== Number(day)) throw cellError('badTimestamp', cell)
     return time

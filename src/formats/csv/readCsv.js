@@ -11,12 +11,16 @@ const SEPARATORS = [',', ';', '\t']
 const MAIN_COLUMN_NAMES = [DEPTH_COLUMN, ...TILT_COLUMNS].map(column => plainName(column.name))
 const UNDECODED_BYTE = '\uFFFD'
 
-/** @returns {string|undefined} The separator under which the text has Keyway's format line; none for any other file. */
+// A quote opens only at the start of a cell or as the second of a pair; the one in 3" casing does not.
+const QUOTED = /(?<![^,;\t\r\n"\uFEFF])"[^"]*"/g
+const QUOTED_OR_LINE_END = new RegExp(`(${QUOTED.source})|\r\n?`, 'g')
+
+/** @returns {string|undefined} The separator under which the text has Keyway's format line or columns; none for any other file. */
 export function csvSeparatorOf (text) {
-  const opening = withPlainLineEnds(text.slice(0, OPENING_LENGTH))
-  return SEPARATORS.find(delimiter =>
-    Papa.parse(opening, { delimiter, newline: '\n' }).data.some(cells => startsWithName(cells, VERSION_FIELD.name))
-  )
+  // Under the wrong separator, a line within a quoted note would pass for a row.
+  const opening = withPlainLineEnds(text.slice(0, OPENING_LENGTH)).replace(QUOTED, quoted => quoted.replace(/\n/g, ' '))
+  const isKeyways = cells => startsWithName(cells, VERSION_FIELD.name) || isColumnNames({ cells })
+  return SEPARATORS.find(delimiter => Papa.parse(opening, { delimiter, newline: '\n' }).data.some(isKeyways))
 }
 
 export function readCsv (text, separator) {
@@ -34,7 +38,7 @@ export function readCsv (text, separator) {
 
 // Line breaks within quotes are the user's own text, and stay as they are.
 function withPlainLineEnds (text) {
-  return text.replace(/("[^"]*")|\r\n?/g, (_, quoted) => quoted ?? '\n')
+  return text.replace(QUOTED_OR_LINE_END, (_, quoted) => quoted ?? '\n')
 }
 
 function startsWithName (cells, name) {

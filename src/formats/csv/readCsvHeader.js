@@ -1,7 +1,8 @@
 import { depthCount } from '../../survey/depths'
+import { cellError } from '../cells'
 import { FormatError } from '../FormatError'
 import { gridDetails, isWithinMillimetre } from '../grid'
-import { checkNothingBeyond } from '../table'
+import { isBlank } from '../table'
 import { FORMAT_VERSION, HEADER_FIELDS, plainName, VERSION_FIELD } from './layout'
 
 const FIELDS_BY_NAME = new Map(HEADER_FIELDS.map(field => [plainName(field.name), field]))
@@ -15,6 +16,7 @@ export function readCsvHeader (rows) {
   const rowOf = rowsByField(rows)
   const read = field => readField(field, rowOf.get(field))
 
+  if (!rowOf.has(VERSION_FIELD)) throw new FormatError('missingHeader')
   const version = read(VERSION_FIELD)
   if (version > FORMAT_VERSION) throw new FormatError('newerVersion', { version })
 
@@ -39,8 +41,10 @@ function rowsByField (rows) {
 
 function readField ({ name, type }, row) {
   if (!row) throw new FormatError('missingField', { field: name })
-  checkNothingBeyond(row, 2)
-  return type.read({ text: row.cells[1] ?? '', line: row.line, field: name })
+  const [value, beside] = [1, 2].map(position => ({ text: row.cells[position] ?? '', line: row.line, field: name }))
+  // Text right beside the value may be the rest of it, split off at a comma. Further right it is a remark.
+  if (!isBlank(beside.text)) throw cellError('cellBesideValue', beside)
+  return type.read(value)
 }
 
 function checkGivenTogether (values) {

@@ -64,7 +64,8 @@ function readStart (dateCell, timeCell) {
   const date = moment.utc(dateCell.text, DATE_FORMATS, true)
   if (!date.isValid() || date.year() < EARLIEST_YEAR) throw cellError('badGknDate', dateCell)
   const time = moment.utc(timeCell.text, TIME_FORMATS, true)
-  if (!time.isValid()) throw cellError('badGknTime', timeCell)
+  // moment takes 24:00, which would lose a day here.
+  if (!time.isValid() || timeCell.text.startsWith('24')) throw cellError('badGknTime', timeCell)
 
   // The file has no offset, so it takes this phone's. The clock time stays as written, even in an hour that summer time skips here.
   const clock = date.set({ hour: time.hour(), minute: time.minute(), second: time.second() }).format('YYYY-MM-DDTHH:mm:ss.SSS')

@@ -37,7 +37,7 @@ export function readGknTable (text, { firstLine, separator, units, fullScale }) 
   if (!rows.length) throw new FormatError('noCompleteDepth')
   const hasFooter = rows.length < below.length
   const endsWithinRow = !hasFooter && !isBlank(text.slice(text.lastIndexOf('\n')))
-  if (endsWithinRow && isLastRowCut(rows)) throw new FormatError('cutShort')
+  if (endsWithinRow && isLastRowCut(rows, namesRow)) throw new FormatError('cutShort')
 
   const depthRange = { min: DEPTH_RANGE_M.min, max: roundTo(lengthIn(units, DEPTH_RANGE_M.max), 1) }
   const fileRows = rows.map(row => {
@@ -50,10 +50,11 @@ export function readGknTable (text, { firstLine, separator, units, fullScale }) 
 }
 
 // 51 cut to 5 is still a number. What gives it away is that it falls short of the column that the rows above align on.
-function isLastRowCut (rows) {
+function isLastRowCut (rows, namesRow) {
   const { cells } = rows.at(-1)
   if (cells.length !== COLUMN_NAMES.length) return cells.length < COLUMN_NAMES.length
-  const above = rows.slice(0, -1).map(row => row.cells[LAST_COLUMN] ?? '').filter(text => !hasNoValue(text))
+  const rowsAbove = rows.length > 1 ? rows.slice(0, -1) : [namesRow]
+  const above = rowsAbove.map(row => row.cells[LAST_COLUMN] ?? '').filter(text => !hasNoValue(text))
   const isAligned = above.some(text => text.startsWith('  ')) && above.every(text => text.length === above[0].length)
   return isAligned && cells[LAST_COLUMN].length < above[0].trimEnd().length
 }
