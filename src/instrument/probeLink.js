@@ -12,7 +12,7 @@
  * @typedef {'probe'|'reel'} Kind
  * @typedef {'disconnected'|'scanning'|'connecting'|'connected'|'lost'} Status It stays 'lost' while the link retries.
  * @typedef {'bluetooth-off'|'permission-denied'|'permission-blocked'|'location-off'|'unsupported'} RadioProblem
- * @typedef {RadioProblem|'scan-failed'|'connect-failed'|'not-an-instrument'|'different-instrument'|'cancelled'} LinkErrorCode
+ * @typedef {RadioProblem|'scan-failed'|'connect-failed'|'not-an-instrument'|'different-instrument'|'silent'|'cancelled'} LinkErrorCode
  *
  * @typedef {{ type: 'info', kind: Kind, deviceId: string, serial: string, model: string, firmware: string,
  *   wheelbaseM: number|null, calibrationDate: string|null, calibrationDue: string|null }} Info Precedes every 'connected'.

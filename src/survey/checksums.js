@@ -1,5 +1,5 @@
 import { hasBothPasses } from './model'
-import { mean, standardDeviation } from './statistics'
+import { mean, median, standardDeviation } from './statistics'
 
 export const AXES = ['a', 'b']
 
@@ -9,6 +9,10 @@ export const CHECKSUM_LIMIT_DEG = 0.115
 /** @returns {import('./profiles').AxisPair} Degrees. The row needs both passes. */
 export function checksumOf (row) {
   return { a: row[0].tiltADeg + row[180].tiltADeg, b: row[0].tiltBDeg + row[180].tiltBDeg }
+}
+
+export function medianPair (pairs) {
+  return { a: median(pairs.map(pair => pair.a)), b: median(pairs.map(pair => pair.b)) }
 }
 
 /** Every checksum, and per axis their mean and σ. A point's `outlying` lists the axes on which it is beyond 3σ. */

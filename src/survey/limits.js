@@ -2,6 +2,7 @@ export const DEPTH_RANGE_M = { min: 0, max: 1000 }
 export const INTERVAL_RANGE_M = { min: 0.25, max: 2 }
 export const WHEELBASE_RANGE_M = { min: 0.25, max: 1 }
 export const AZIMUTH_RANGE_DEG = { min: 0, max: 359 }
+export const THRESHOLD_RANGE_DEG = { min: 0.0001, max: 1 }
 
 export const MAX_DEPTHS = DEPTH_RANGE_M.max / INTERVAL_RANGE_M.min + 1
 

@@ -27,6 +27,7 @@ import { depthAt, depthCount, indexOfDepth } from './depths'
  * @property {boolean} recordAnyway
  * @property {'reel'|'marks'} depthSource
  * @property {{ markDepthM: number, offsetM: number }|null} depthReference `offsetM` is added to the reel's depth.
+ * @property {boolean} [changedSinceExport] Readings were taken after the last export.
  * @property {object} [runMemory] What an unfinished run must still know after a restart.
  *
  * @typedef {'good'|'fair'|'poor'} Quality

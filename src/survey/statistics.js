@@ -14,3 +14,14 @@ export function standardDeviation (values) {
   const centre = mean(values)
   return Math.sqrt(values.reduce((sum, value) => sum + (value - centre) ** 2, 0) / (values.length - 1))
 }
+
+/** The least-squares slope through three or more `[x, y]` points, and its standard error. */
+export function fitLine (points) {
+  const meanX = mean(points.map(([x]) => x))
+  const meanY = mean(points.map(([, y]) => y))
+  const sum = term => points.reduce((total, [x, y]) => total + term(x - meanX, y - meanY), 0)
+
+  const spreadX = sum(x => x * x)
+  const slope = sum((x, y) => x * y) / spreadX
+  return { slope, slopeError: Math.sqrt(sum((x, y) => (y - slope * x) ** 2) / (points.length - 2) / spreadX) }
+}

@@ -28,3 +28,8 @@ export function formatDate (timestamp) {
 export function formatDateTime (timestamp) {
   return asRecorded(timestamp).format('D MMM YYYY, HH:mm')
 }
+
+/** Sorts timestamps by the instant, which their text can't do across offsets. */
+export function newestFirst (first, second) {
+  return Date.parse(second) - Date.parse(first)
+}

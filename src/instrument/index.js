@@ -1,0 +1,3 @@
+export { createBluetoothLink } from './bluetoothLink'
+export { parseMessage } from './messages'
+export { KINDS, LinkError } from './probeLink'

@@ -1,0 +1,3 @@
+export * from './actions/editBoreholes'
+export { boreholesSlice, selectBorehole, selectBoreholesAt } from './boreholesSlice'
+export { summariseSurveys } from './summary'

@@ -1,0 +1,3 @@
+export * from './actions/editInstruments'
+export { instrumentId, instrumentsSlice, selectInstrument, selectLastPair } from './instrumentsSlice'
+export { selectZeroChecks, zeroChecksSlice } from './zeroChecksSlice'

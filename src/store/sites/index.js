@@ -1,0 +1,2 @@
+export * from './actions/editSites'
+export { selectSite, selectSiteList, sitesSlice } from './sitesSlice'

@@ -1,0 +1,5 @@
+export * from './actions/editSurveys'
+export * from './actions/exportSurvey'
+export * from './actions/importSurveys'
+export { readingsSlice, selectSurveyRecord } from './readingsSlice'
+export { selectLatestCompleteSurvey, selectSurvey, selectSurveysOf, surveysSlice } from './surveysSlice'

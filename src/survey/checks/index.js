@@ -1,0 +1,3 @@
+export { surveyConcerns } from './concerns'
+export { checkReading } from './liveChecks'
+export { indexPreviousSurvey } from './previousSurvey'

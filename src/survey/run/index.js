@@ -1,0 +1,3 @@
+export { createRun } from './runState'
+export { step } from './step'
+export { runGauges, runSummary } from './views'

@@ -1,0 +1,28 @@
+import { fullness } from '../sampleWindow'
+import { stabilityLevel } from '../steadiness'
+import { canSkip } from './route'
+import { obstacleOf, reelDepthM } from './runState'
+
+/** What a screen needs to know, apart from what changes with every sample. */
+export function runSummary (state) {
+  const { phase, target, candidate, voided, depthJump } = state
+  return {
+    phase,
+    target,
+    targetDepthM: target && state.rows[target.index].depthM,
+    isRevisit: target !== null && !canSkip(state),
+    isSaving: state.saving !== null,
+    obstacle: obstacleOf(state),
+    candidate,
+    voided,
+    depthJump
+  }
+}
+
+export function runGauges (state) {
+  return {
+    reelDepthM: reelDepthM(state),
+    stability: state.isStreaming ? stabilityLevel(state.window, state.thresholds) : 0,
+    windowFullness: fullness(state.window)
+  }
+}
