@@ -1,3 +1,4 @@
+export { surveyFileName } from './fileName'
 export { FormatError } from './FormatError'
 export { planImport } from './planImport'
 export { readSurveyFile } from './readSurveyFile'

@@ -21,6 +21,12 @@ export function indexOfDepth ({ bottomDepthM, intervalM }, depthM) {
   return roundTo((bottomDepthM - depthM) / intervalM, 0)
 }
 
+/** The deepest depth on the grid that a probe stopped at `depthM` can still be read at. */
+export function firstIndexAtOrAbove (geometry, depthM) {
+  const nearest = indexOfDepth(geometry, depthM)
+  return wholeMillimetres(depthAt(geometry, nearest)) > wholeMillimetres(depthM) ? nearest + 1 : nearest
+}
+
 export function isOnTarget (depthM, targetM) {
   return Math.abs(wholeMillimetres(depthM) - wholeMillimetres(targetM)) <= wholeMillimetres(TARGET_TOLERANCE_M)
 }

@@ -86,3 +86,11 @@ export function statusFromEntries (survey, entries) {
   if (isFinished(0)) return isFinished(180) ? 'review' : 'pass2'
   return entries.some(isReading) ? 'pass1' : 'draft'
 }
+
+export function hasDepthsToRead ({ status, runMemory }) {
+  return status !== 'complete' && (status !== 'review' || runMemory?.redo.length > 0)
+}
+
+export function isFullyExported ({ exportedAt, changedSinceExport }) {
+  return exportedAt !== null && !changedSinceExport
+}

@@ -42,6 +42,18 @@ export function changeFromBaseline (current, baseline) {
   }
 }
 
+/**
+ * A survey's shape for drawing beside the baseline's: the baseline's profile plus the change from it. It equals the survey's own
+ * profile when both have the same depths, and otherwise keeps the gap between the two curves equal to the ground's movement.
+ */
+export function overlaidOnBaseline (changes, baselineProfile) {
+  const baselineAt = new Map(baselineProfile.map(point => [wholeMillimetres(point.depthM), point.cumulative]))
+  return changes.map(({ depthM, cumulative }) => {
+    const { a, b } = baselineAt.get(wholeMillimetres(depthM))
+    return { depthM, cumulative: { a: a + cumulative.a, b: b + cumulative.b } }
+  })
+}
+
 /** @returns {ProfilePoint|null} The point furthest from zero; of equals, the deepest. */
 export function largestCumulative (points, axis) {
   const size = point => Math.abs(point.cumulative[axis])

@@ -1,5 +1,5 @@
 const MINUS = '−'
-const DECIMAL = /^[+-]?(\d+\.?\d*|\.\d+)$/
+const DECIMAL = /^[+-]?(\d+(\.\d*)?|\.\d+)$/
 
 /** A typed number, with a decimal point or comma. NaN for anything else, empty text included. */
 export function parseDecimal (text) {

@@ -1,3 +1,4 @@
+import { isFullyExported } from '../../survey'
 import { newestFirst } from '../../tools/dates'
 
 /** What lists show of a borehole's surveys. It is stored with the borehole, so that start-up reads no survey. */
@@ -6,7 +7,7 @@ export function summariseSurveys (surveys) {
   const latest = byAge.find(survey => survey.status !== 'draft')
   return {
     surveyCount: surveys.length,
-    unexportedCount: surveys.filter(survey => !survey.exportedAt || survey.changedSinceExport).length,
+    unexportedCount: surveys.filter(survey => !isFullyExported(survey)).length,
     unfinishedCount: surveys.filter(survey => survey.status !== 'complete').length,
     lastSurveyAt: latest?.startedAt ?? null,
     latestQuality: latest?.quality ?? null

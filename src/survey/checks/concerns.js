@@ -3,22 +3,18 @@ import { unusualChecksumTest } from './checksumCheck'
 import { indexPreviousSurvey } from './previousSurvey'
 
 /**
- * What is worth putting right before leaving the hole.
- * @returns {{ passes: import('./liveChecks').Warning[], depths: { index: number, depthM: number, reason: string, passes: number[] }[] }}
- *   `passes` holds the mistakes that the user went on with. `depths` run from the top down.
+ * What is worth putting right before leaving the hole: the `mistakes` that the user went on with, and from the top down
+ * the `depths` worth re-taking, each `{ index, depthM, reason: 'poor'|'checksum', passes }`.
  */
 export function surveyConcerns ({ survey, rows }, previousRows) {
-  const { overruled = [], redo = [] } = survey.runMemory ?? {}
   const hasUnusualChecksum = unusualChecksumTest(rows, indexPreviousSurvey(previousRows))
 
   const depths = rows.flatMap(row => {
-    const [reason, passes] = [
-      ['missed-mark', redo.filter(place => place.index === row.index).map(place => place.pass)],
-      ['poor', PASSES.filter(pass => row[pass]?.quality === 'poor')],
-      ['checksum', hasUnusualChecksum(row) ? PASSES : []]
-    ].find(([, affected]) => affected.length > 0) ?? []
-    return reason ? [{ index: row.index, depthM: row.depthM, reason, passes }] : []
+    const place = { index: row.index, depthM: row.depthM }
+    const poorPasses = PASSES.filter(pass => row[pass]?.quality === 'poor')
+    if (poorPasses.length > 0) return [{ ...place, reason: 'poor', passes: poorPasses }]
+    return hasUnusualChecksum(row) ? [{ ...place, reason: 'checksum', passes: PASSES }] : []
   })
 
-  return { passes: overruled, depths: depths.reverse() }
+  return { mistakes: survey.runMemory?.overruled ?? [], depths: depths.reverse() }
 }

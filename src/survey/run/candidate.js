@@ -12,7 +12,7 @@ export function offer (state, measurement) {
   const deciding = { ...state, phase: 'deciding', candidate, window: EMPTY_WINDOW, voided: null }
 
   const isClean = candidate.doubts.length === 0 && !candidate.warning
-  if (isClean && state.conditions.mode === 'hands-free') return onAccept(deciding, {})
+  if (isClean && state.conditions.mode === 'hands-free' && !state.isAsking) return onAccept(deciding, {})
   return isClean && state.conditions.mode === 'tap' ? outcome(deciding) : outcome(deciding, cue('attention'))
 }
 

@@ -35,6 +35,7 @@ export function createRun ({ survey, rows, previousRows, conditions }) {
     started: null,
     detour: null,
     discarded: {},
+    isAsking: false,
 
     isStreaming: false,
     encoderM: null,

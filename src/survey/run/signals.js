@@ -60,8 +60,13 @@ export function onConditions (state, { conditions }) {
   return hasLostLink ? outcome(result.state, cue('attention')) : result
 }
 
-function readsByItself ({ conditions }) {
-  return conditions.mode !== 'tap' && !conditions.usesMarks
+/** While the user is answering a question about the target, nothing is read or accepted by itself. */
+export function onQuestion (state, { isOpen }) {
+  return outcome({ ...state, isAsking: isOpen })
+}
+
+function readsByItself ({ conditions, isAsking }) {
+  return conditions.mode !== 'tap' && !conditions.usesMarks && !isAsking
 }
 
 function dueMeasurement (state) {

@@ -3,9 +3,9 @@ import { onAccept, onRetake } from './candidate'
 import { onGoBack, onKeep, onRestart, onRevisit, onSkip } from './route'
 import { aim, obstacleOf, outcome } from './runState'
 import { onSaved, onSaveFailed } from './saving'
-import { onConditions, onDepth, onSample, onSilence } from './signals'
+import { onConditions, onDepth, onQuestion, onSample, onSilence } from './signals'
 
-const SIGNALS = { sample: onSample, depth: onDepth, silence: onSilence, conditions: onConditions }
+const SIGNALS = { sample: onSample, depth: onDepth, silence: onSilence, conditions: onConditions, question: onQuestion }
 const SAVE_RESULTS = { saved: onSaved, 'save-failed': onSaveFailed }
 
 const TAPS = {

@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next'
+import { useSelector } from 'react-redux'
+
+import { selectBorehole } from '../../store/boreholes'
+import { selectSite } from '../../store/sites'
+import { selectSurveysOf } from '../../store/surveys'
+import { hasDepthsToRead } from '../../survey'
+import { Button, EmptyState, Facts, Row } from '../../ui'
+import { ListIntro } from '../components/ListIntro'
+import { RecordList } from '../components/RecordList'
+import { Screen } from '../components/Screen'
+import { Unavailable } from '../components/Unavailable'
+import { describeGeometry } from '../components/wording'
+import { useEnterRun } from '../hooks/useEnterRun'
+import { useHeldRecords } from '../hooks/useHeldRecords'
+import { useUnits } from '../hooks/useUnits'
+import { SurveyRow } from './components/SurveyRow'
+
+export function BoreholeScreen ({ navigation, route: { params: { boreholeId } } }) {
+  const { t } = useTranslation()
+  const units = useUnits()
+  const enterRun = useEnterRun('navigate')
+  const held = useHeldRecords({ boreholeId })
+  const borehole = useSelector(state => selectBorehole(state, boreholeId))
+  const site = useSelector(state => selectSite(state, borehole.siteId))
+  const surveys = useSelector(state => selectSurveysOf(state, boreholeId))
+
+  // Once a later survey has been finished, an abandoned one is resumed from its own menu.
+  const latest = surveys.find(survey => survey.status !== 'draft')
+  const resumable = [latest, surveys[0]].find(survey => survey && hasDepthsToRead(survey))
+
+  const actions = [
+    { icon: 'tray-arrow-down', label: t('import.title'), onPress: () => navigation.navigate('Import', { boreholeId }) },
+    {
+      icon: 'pencil-outline',
+      label: t('boreholeForm.edit'),
+      onPress: () => navigation.navigate('BoreholeForm', { siteId: site.id, boreholeId })
+    }
+  ]
+
+  const footer = held.isReady && (
+    <Row wrap>
+      <Button grow kind={resumable ? 'secondary' : 'primary'} label={t('borehole.start')} onPress={() => enterRun({ boreholeId })} />
+      {resumable && <Button grow label={t('borehole.resume')} onPress={() => enterRun({ boreholeId, surveyId: resumable.id })} />}
+    </Row>
+  )
+
+  const geometry = describeGeometry(t, units, borehole)
+  const header = (
+    <ListIntro heading={t('borehole.surveys')} notes={borehole.notes}>
+      <Facts facts={[[t('borehole.depths'), geometry], [t('boreholeFields.a0AzimuthDeg'), `${borehole.a0AzimuthDeg}°`]]} />
+    </ListIntro>
+  )
+  const renderSurvey = survey => <SurveyRow key={survey.id} survey={survey} isBaseline={survey.id === borehole.baselineSurveyId} />
+
+  return (
+    <Screen title={borehole.code} subtitle={site.name} actions={actions} footer={footer}>
+      {!held.isReady && <Unavailable held={held} />}
+      {held.isReady && surveys.length > 0 && <RecordList records={surveys} renderRecord={renderSurvey} header={header} />}
+      {held.isReady && surveys.length === 0 && (
+        <EmptyState icon="chart-bell-curve-cumulative" title={t('borehole.empty')} text={t('borehole.emptyText', { geometry })} detail={borehole.notes} />
+      )}
+    </Screen>
+  )
+}

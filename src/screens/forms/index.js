@@ -1,0 +1,4 @@
+export { Field } from './Field'
+export { FormDialog } from './FormDialog'
+export { FormScreen } from './FormScreen'
+export { useFields } from './useFields'

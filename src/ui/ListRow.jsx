@@ -1,0 +1,59 @@
+import { View } from 'react-native'
+import { Switch, TouchableRipple } from 'react-native-paper'
+
+import { useStyles, useTheme } from '../styles'
+import { Icon } from './Icon'
+import { Row, Stack } from './Layout'
+import { Text } from './Text'
+
+/** `children` go under the description and `aside` beside it. `control` stands outside the pressable part. */
+export function ListRow ({ icon, iconTone, title, description, children, aside, control, onPress, disabled, ...accessibility }) {
+  const styles = useStyles(buildStyles)
+  const content = (
+    <Row gap={1.5} style={[styles.content, control && styles.besideControl]}>
+      {icon && <Icon name={icon} tone={iconTone} />}
+      <Stack fill gap={0.25}>
+        <Text variant="titleMedium" tone={disabled ? 'muted' : 'normal'}>{title}</Text>
+        {Boolean(description) && <Text variant="bodyMedium" tone="muted">{description}</Text>}
+        {children}
+      </Stack>
+      {aside}
+    </Row>
+  )
+
+  return (
+    <View style={styles.row}>
+      {onPress
+        ? (
+            <TouchableRipple role="button" style={styles.main} onPress={() => onPress()} disabled={disabled} {...accessibility}>
+              {content}
+            </TouchableRipple>
+          )
+        : <View style={styles.main}>{content}</View>}
+      {control}
+    </View>
+  )
+}
+
+export function SwitchRow ({ value, onChange, ...row }) {
+  const { colors } = useTheme()
+  const styles = useStyles(buildStyles)
+  const control = <Switch aria-label={row.title} value={value} onValueChange={onChange} color={colors.primary} style={styles.switch} />
+  return <ListRow {...row} role="none" accessible={false} tabIndex={-1} onPress={() => onChange(!value)} control={control} />
+}
+
+const CHOICE_ICONS = { checkbox: ['checkbox-blank-outline', 'checkbox-marked'], radio: ['radiobox-blank', 'radiobox-marked'] }
+
+export function ChoiceRow ({ role = 'checkbox', checked, onChange, ...row }) {
+  const icon = CHOICE_ICONS[role][Number(checked)]
+  const iconTone = checked ? 'info' : 'plain'
+  return <ListRow {...row} role={role} aria-checked={checked} icon={icon} iconTone={iconTone} onPress={() => onChange(!checked)} />
+}
+
+const buildStyles = ({ space, touchSize }) => ({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  main: { flex: 1 },
+  content: { minHeight: touchSize + space, paddingHorizontal: space * 2, paddingVertical: space * 1.25 },
+  besideControl: { paddingRight: 0 },
+  switch: { marginHorizontal: space * 2 }
+})
