@@ -1,3 +1,3 @@
 export { createBluetoothLink } from './bluetoothLink'
-export { parseMessage } from './messages'
+export { readMessage } from './messages'
 export { KINDS, LinkError } from './probeLink'

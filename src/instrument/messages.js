@@ -8,21 +8,12 @@ const ENCODER_RANGE_M = { min: -1100, max: 1100 }
 
 const isWithin = (value, { min, max }) => typeof value === 'number' && value >= min && value <= max
 
-/** One line from an instrument of that kind as a message, or null when it is anything else. */
-export function parseMessage (line, kind) {
-  const fields = parseJson(line)
+/** What an instrument of that kind sent as a checked message, or null when it is anything else. */
+export function readMessage (fields, kind) {
   if (fields?.type === 'info' && fields.kind === kind) return readInfo(fields)
   if (fields?.type === 'sample' && kind === 'probe') return readSample(fields)
   if (fields?.type === 'depth' && kind === 'reel') return readDepth(fields)
   return null
-}
-
-function parseJson (line) {
-  try {
-    return JSON.parse(line)
-  } catch {
-    return null
-  }
 }
 
 function readSample ({ type, tiltADeg, tiltBDeg, tempC, t }) {

@@ -1,12 +1,13 @@
 import { Buffer } from 'buffer'
 
-import { parseMessage } from './messages'
+import { parseJson } from '../tools/json'
+import { readMessage } from './messages'
 import { MAX_LINE_BYTES } from './profile'
 
 const LINE_FEED = 0x0a
 
 export function decodeMessage (bytes, kind) {
-  return bytes.length > MAX_LINE_BYTES ? null : parseMessage(Buffer.from(bytes).toString('utf8'), kind)
+  return bytes.length > MAX_LINE_BYTES ? null : readMessage(parseJson(Buffer.from(bytes).toString('utf8')), kind)
 }
 
 /**

@@ -55,8 +55,8 @@ export function overlaidOnBaseline (changes, baselineProfile) {
 }
 
 /** @returns {ProfilePoint|null} The point furthest from zero; of equals, the deepest. */
-export function largestCumulative (points, axis) {
-  const size = point => Math.abs(point.cumulative[axis])
+export function largestOf (points, measure, axis) {
+  const size = point => Math.abs(point[measure][axis])
   return points.reduce((largest, point) => !largest || size(point) > size(largest) ? point : largest, null)
 }
 

@@ -30,7 +30,7 @@ export function Button ({ label, onPress, kind = 'primary', forGloves, grow, sty
 }
 
 const buildStyles = ({ fonts, gloveSize, radius, space, touchSize }) => ({
-  button: { borderRadius: radius },
+  button: { minWidth: space * 11, maxWidth: '100%', borderRadius: radius },
   grow: { flexGrow: 1 },
   content: { minHeight: touchSize },
   label: { marginHorizontal: space * 1.75 },

@@ -8,7 +8,7 @@ import { Text } from './Text'
 export function Facts ({ facts }) {
   const styles = useStyles(buildStyles)
   return (
-    <Row wrap gap={0} style={styles.grid}>
+    <Row wrap gap={0} rowGap={1.25} style={styles.grid}>
       {facts.filter(Boolean).map(([label, value]) => (
         <View key={label} style={styles.fact}>
           <Text variant="bodySmall" tone="muted">{label}</Text>
@@ -20,6 +20,6 @@ export function Facts ({ facts }) {
 }
 
 const buildStyles = ({ space }) => ({
-  grid: { alignItems: 'flex-start', rowGap: space * 1.25 },
-  fact: { minWidth: '33%', maxWidth: '100%', paddingRight: space }
+  grid: { alignItems: 'flex-start' },
+  fact: { minWidth: '33%', maxWidth: '100%', paddingRight: space * 1.25 }
 })

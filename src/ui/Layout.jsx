@@ -2,11 +2,11 @@ import { View } from 'react-native'
 
 import { useStyles, useTheme } from '../styles'
 
-/** `gap` is in spacing units. `fill` takes the room that its parent has left. */
-export function Stack ({ gap = 1, fill, style, ...props }) {
+/** Gaps are in spacing units. `fill` takes the room that its parent has left. */
+export function Stack ({ gap = 1, rowGap = gap, fill, style, ...props }) {
   const { space } = useTheme()
   const styles = useStyles(buildStyles)
-  return <View style={[{ gap: gap * space }, fill && styles.fill, style]} {...props} />
+  return <View style={[{ columnGap: gap * space, rowGap: rowGap * space }, fill && styles.fill, style]} {...props} />
 }
 
 export function Row ({ wrap, spread, style, ...props }) {

@@ -5,7 +5,7 @@ import { selectBorehole } from '../../store/boreholes'
 import { selectSite } from '../../store/sites'
 import { selectSurveysOf } from '../../store/surveys'
 import { hasDepthsToRead } from '../../survey'
-import { Button, EmptyState, Facts, Row } from '../../ui'
+import { Button, EmptyState, Row, Text } from '../../ui'
 import { ListIntro } from '../components/ListIntro'
 import { RecordList } from '../components/RecordList'
 import { Screen } from '../components/Screen'
@@ -29,14 +29,12 @@ export function BoreholeScreen ({ navigation, route: { params: { boreholeId } } 
   const latest = surveys.find(survey => survey.status !== 'draft')
   const resumable = [latest, surveys[0]].find(survey => survey && hasDepthsToRead(survey))
 
-  const actions = [
-    { icon: 'tray-arrow-down', label: t('import.title'), onPress: () => navigation.navigate('Import', { boreholeId }) },
-    {
-      icon: 'pencil-outline',
-      label: t('boreholeForm.edit'),
-      onPress: () => navigation.navigate('BoreholeForm', { siteId: site.id, boreholeId })
-    }
-  ]
+  const importing = { icon: 'tray-arrow-down', label: t('import.title'), onPress: () => navigation.navigate('Import', { boreholeId }) }
+  const edit = {
+    icon: 'pencil-outline',
+    label: t('boreholeForm.edit'),
+    onPress: () => navigation.navigate('BoreholeForm', { siteId: site.id, boreholeId })
+  }
 
   const footer = held.isReady && (
     <Row wrap>
@@ -47,18 +45,18 @@ export function BoreholeScreen ({ navigation, route: { params: { boreholeId } } 
 
   const geometry = describeGeometry(t, units, borehole)
   const header = (
-    <ListIntro heading={t('borehole.surveys')} notes={borehole.notes}>
-      <Facts facts={[[t('borehole.depths'), geometry], [t('boreholeFields.a0AzimuthDeg'), `${borehole.a0AzimuthDeg}°`]]} />
+    <ListIntro heading={t('borehole.surveys')} action={importing} notes={borehole.notes}>
+      <Text variant="labelLarge">{t('borehole.casing', { geometry, azimuth: borehole.a0AzimuthDeg })}</Text>
     </ListIntro>
   )
   const renderSurvey = survey => <SurveyRow key={survey.id} survey={survey} isBaseline={survey.id === borehole.baselineSurveyId} />
 
   return (
-    <Screen title={borehole.code} subtitle={site.name} actions={actions} footer={footer}>
+    <Screen title={borehole.code} subtitle={site.name} actions={[edit]} footer={footer}>
       {!held.isReady && <Unavailable held={held} />}
       {held.isReady && surveys.length > 0 && <RecordList records={surveys} renderRecord={renderSurvey} header={header} />}
       {held.isReady && surveys.length === 0 && (
-        <EmptyState icon="chart-bell-curve-cumulative" title={t('borehole.empty')} text={t('borehole.emptyText', { geometry })} detail={borehole.notes} />
+        <EmptyState icon="chart-bell-curve-cumulative" title={t('borehole.empty')} text={t('borehole.emptyText', { geometry })} detail={borehole.notes} action={{ ...importing, kind: 'outlined' }} />
       )}
     </Screen>
   )

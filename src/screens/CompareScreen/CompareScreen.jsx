@@ -42,7 +42,7 @@ function Comparison ({ titles, record: { survey } }) {
 
   return (
     <Screen {...titles} scrolls>
-      <ChangeSummary survey={survey} baselineId={baselineId} change={change} axis={axis} />
+      <ChangeSummary survey={survey} baselineId={baselineId} change={change} measure={measure} axis={axis} />
       {(held.error || held.damagedIds.length > 0) && (
         <Notice
           tone="poor"

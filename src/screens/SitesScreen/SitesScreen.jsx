@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
 
-import { selectConnected } from '../../store/link'
 import { deleteSite, selectSiteList } from '../../store/sites'
 import { formatDate } from '../../tools/dates'
 import { EmptyState, Row } from '../../ui'
@@ -10,18 +9,14 @@ import { RecordList } from '../components/RecordList'
 import { RecordRow } from '../components/RecordRow'
 import { Screen } from '../components/Screen'
 import { describeLoss } from '../components/wording'
+import { InstrumentBar } from './components/InstrumentBar'
 
 export function SitesScreen ({ navigation }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const sites = useSelector(selectSiteList)
-  const hasProbe = useSelector(state => selectConnected(state, 'probe') !== null)
   const createSite = () => navigation.navigate('SiteForm')
-
-  const actions = [
-    { icon: hasProbe ? 'bluetooth-connect' : 'bluetooth', label: t('connect.title'), onPress: () => navigation.navigate('Connect') },
-    { icon: 'cog-outline', label: t('settings.title'), onPress: () => navigation.navigate('Settings') }
-  ]
+  const settings = { icon: 'cog-outline', label: t('settings.title'), onPress: () => navigation.navigate('Settings') }
 
   const renderSite = site => (
     <RecordRow
@@ -44,7 +39,7 @@ export function SitesScreen ({ navigation }) {
   )
 
   return (
-    <Screen isHome title={t('common.appName')} subtitle={t('sites.title')} actions={actions}>
+    <Screen isHome title={t('common.appName')} subtitle={t('sites.title')} actions={[settings]} footer={<InstrumentBar />}>
       {sites.length > 0
         ? <RecordList records={sites} renderRecord={renderSite} add={{ label: t('sites.add'), onPress: createSite }} />
         : (

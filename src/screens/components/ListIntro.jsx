@@ -1,18 +1,26 @@
 import { useStyles } from '../../styles'
-import { Stack, Text } from '../../ui'
+import { Button, Row, Stack, Text } from '../../ui'
 
-/** What stands above a list of records: the parent's details, its notes and the list's heading. */
-export function ListIntro ({ heading, notes, children }) {
+/** What stands above a list of records: the parent's details and notes, and the list's heading with an optional button. */
+export function ListIntro ({ heading, action, notes, children }) {
   const styles = useStyles(buildStyles)
   return (
-    <Stack gap={2} style={styles.intro}>
-      {children}
-      {Boolean(notes) && <Text variant="bodyMedium" tone="muted">{notes}</Text>}
-      {heading && <Text variant="titleSmall" tone="info" role="heading" aria-level={2}>{heading}</Text>}
-    </Stack>
+    <>
+      {Boolean(children || notes) && (
+        <Stack gap={0.5} style={styles.details}>
+          {children}
+          {Boolean(notes) && <Text variant="bodyMedium" tone="muted">{notes}</Text>}
+        </Stack>
+      )}
+      <Row spread style={styles.heading}>
+        <Text variant="titleSmall" tone="info" role="heading" aria-level={2}>{heading}</Text>
+        {action && <Button kind="quiet" {...action} />}
+      </Row>
+    </>
   )
 }
 
-const buildStyles = ({ colors, space }) => ({
-  intro: { padding: space * 2, paddingBottom: space * 1.25, borderBottomWidth: 1, borderColor: colors.outlineVariant }
+const buildStyles = ({ colors, space, touchSize }) => ({
+  details: { paddingTop: space * 2, paddingHorizontal: space * 2 },
+  heading: { minHeight: touchSize, paddingLeft: space * 2, borderBottomWidth: 1, borderColor: colors.outlineVariant }
 })

@@ -1,3 +1,4 @@
+import { parseJson } from '../../tools/json'
 import { StorageError } from './storageError'
 
 const KEYS_PER_CALL = 500
@@ -23,13 +24,9 @@ export function createRowStore (storage) {
   async function parseRow (key, text) {
     if (text === null) return null
     const parts = /^\d{1,4}$/.test(text) ? await readTexts(Array.from({ length: Number(text) }, (_, part) => `${key}#${part}`)) : [text]
-    try {
-      const value = JSON.parse(parts.join(''))
-      if (parts.includes(null) || value === null || typeof value !== 'object') throw new Error(`${key} is not a whole record`)
-      return value
-    } catch (error) {
-      throw new StorageError('damaged', error)
-    }
+    const value = parseJson(parts.join(''))
+    if (parts.includes(null) || value === null || typeof value !== 'object') throw new StorageError('damaged')
+    return value
   }
 
   return {

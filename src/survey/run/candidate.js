@@ -1,7 +1,6 @@
 import { checkReading } from '../checks'
 import { checksumOf } from '../checksums'
 import { hasBothPasses, isReading, isSkip } from '../model'
-import { EMPTY_WINDOW } from '../sampleWindow'
 import { isSteady } from '../steadiness'
 import { aim, cue, outcome, placeKey, reelDepthM, withEntries } from './runState'
 import { save } from './saving'
@@ -9,7 +8,7 @@ import { save } from './saving'
 /** Turns a measurement into the reading on offer. Hands-free accepts it when nothing at all is in doubt. */
 export function offer (state, measurement) {
   const candidate = describe(state, measurement)
-  const deciding = { ...state, phase: 'deciding', candidate, window: EMPTY_WINDOW, voided: null }
+  const deciding = { ...state, phase: 'deciding', candidate, voided: null }
 
   const isClean = candidate.doubts.length === 0 && !candidate.warning
   if (isClean && state.conditions.mode === 'hands-free' && !state.isAsking) return onAccept(deciding, {})

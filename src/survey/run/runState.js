@@ -37,6 +37,8 @@ export function createRun ({ survey, rows, previousRows, conditions }) {
     discarded: {},
     isAsking: false,
 
+    // For the stability bar. Unlike the `window` that readings come from, no tap empties it.
+    watched: EMPTY_WINDOW,
     isStreaming: false,
     encoderM: null,
     lastEncoderM: null,

@@ -9,8 +9,7 @@ export function onSample (before, sample) {
   const live = { ...before, isStreaming: true }
   if (obstacleOf(live)) return outcome(live)
 
-  // The window also runs while a reading is on offer, for the stability bar. Whatever comes next empties it.
-  const state = { ...live, window: addSample(live.window, sample) }
+  const state = { ...live, window: addSample(live.window, sample), watched: addSample(live.watched, sample) }
   if (state.saving || (state.phase !== 'seeking' && state.phase !== 'reading')) return outcome(state)
 
   const measurement = dueMeasurement(state)
@@ -83,6 +82,6 @@ function interruptIfBlocked (state) {
 }
 
 function voidWindow (state, reason) {
-  const emptied = { ...state, window: EMPTY_WINDOW }
+  const emptied = { ...state, window: EMPTY_WINDOW, watched: EMPTY_WINDOW }
   return state.phase === 'reading' ? outcome({ ...emptied, phase: 'seeking', voided: reason }, cue('attention')) : outcome(emptied)
 }

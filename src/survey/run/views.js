@@ -22,7 +22,7 @@ export function runSummary (state) {
 export function runGauges (state) {
   return {
     reelDepthM: reelDepthM(state),
-    stability: state.isStreaming ? stabilityLevel(state.window, state.thresholds) : 0,
+    stability: state.isStreaming ? stabilityLevel(state.watched, state.thresholds) : 0,
     windowFullness: fullness(state.window)
   }
 }

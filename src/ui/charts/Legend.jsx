@@ -1,13 +1,12 @@
+import { StyleSheet } from 'react-native'
 import Svg, { Line } from 'react-native-svg'
 
-import { useStyles } from '../../styles'
 import { Row } from '../Layout'
 import { Text } from '../Text'
 
 export function Legend ({ series }) {
-  const styles = useStyles(buildStyles)
   return (
-    <Row wrap gap={2} style={styles.legend}>
+    <Row wrap gap={2} rowGap={0.25}>
       {series.map(({ label, color, dash }, index) => (
         <Row key={index} gap={0.75} style={styles.shrinking}>
           <Svg width={26} height={8}>
@@ -20,7 +19,6 @@ export function Legend ({ series }) {
   )
 }
 
-const buildStyles = ({ space }) => ({
-  legend: { rowGap: space / 2 },
+const styles = StyleSheet.create({
   shrinking: { flexShrink: 1 }
 })

@@ -3,13 +3,13 @@ import { useDispatch, useSelector } from 'react-redux'
 
 import { chooseBaseline } from '../../../store/boreholes'
 import { selectSurveysOf } from '../../../store/surveys'
-import { largestCumulative } from '../../../survey'
+import { largestOf } from '../../../survey'
 import { formatDate } from '../../../tools/dates'
 import { Notice, Stack, Text } from '../../../ui'
 import { useUnits } from '../../hooks/useUnits'
 
 /** The largest change from the baseline, or why there is none to give. */
-export function ChangeSummary ({ survey, baselineId, change, axis }) {
+export function ChangeSummary ({ survey, baselineId, change, measure, axis }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const units = useUnits()
@@ -25,14 +25,14 @@ export function ChangeSummary ({ survey, baselineId, change, axis }) {
   if (baselineId === survey.id) return <Notice text={t('compare.isBaseline')} />
   if (!change) return null
 
-  const largest = largestCumulative(change.points, axis)
+  const largest = largestOf(change.points, measure, axis)
   if (!largest) return <Notice tone="fair" title={t('compare.nothingInCommon')} text={t('compare.nothingInCommonText')} />
 
   return (
     <Stack gap={0}>
-      <Text variant="bodyMedium" tone="muted">{t('compare.largest', { axis: axis.toUpperCase() })}</Text>
+      <Text variant="bodyMedium" tone="muted">{t(`compare.largest.${measure}`, { axis: axis.toUpperCase() })}</Text>
       <Text variant="headlineMedium">
-        {t('compare.amountAt', { amount: units.displacement(largest.cumulative[axis]), depth: units.length(largest.depthM) })}
+        {t('compare.amountAt', { amount: units.displacement(largest[measure][axis]), depth: units.length(largest.depthM) })}
       </Text>
     </Stack>
   )
