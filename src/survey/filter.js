@@ -7,7 +7,7 @@ const CLIP_SIGMAS = 2
 const MAX_REJECTED_SHARE = 0.3
 
 /** The most that a steady signal may drift across a window. σ alone would pass a probe that is still creeping. */
-export const DRIFT_LIMIT_DEG = 0.002
+export const DRIFT_LIMIT_DEG = 0.0019
 
 /**
  * @typedef {object} Measurement

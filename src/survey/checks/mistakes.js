@@ -3,7 +3,7 @@ import { mean } from '../statistics'
 
 // By the number of readings compared: how badly "all is well" must fit, and how many times better the mistake must.
 const TURN_EVIDENCE = { 1: [0.3, 6], 2: [0.3, 4], 3: [0.06, 2.5], 4: [0.06, 2.5], 5: [0.06, 2.5] }
-const SLIP_EVIDENCE = { 3: [0.06, 2.5], 4: [0.05, 2.1], 5: [0.04, 1.8] }
+const SLIP_EVIDENCE = { 3: [0.06, 2.5], 4: [0.05, 2], 5: [0.04, 1.7] }
 
 const LOOK_BACK = 30
 const NO_OFFSET = { a: 0, b: 0 }
@@ -64,13 +64,15 @@ function strongest (candidates) {
   return strength >= 1 ? mistake : null
 }
 
-// Going back down the hole, the mistake began where it has explained the most.
+// Going back down the hole, the mistake began where it has explained the most. Readings just below that which
+// could not be compared are counted in, since taking one again costs less than keeping a misplaced one.
 function firstAffected (fits) {
   let gain = 0
   let best = { gain: -Infinity }
-  for (const fit of fits) {
+  fits.forEach((fit, order) => {
     gain += fit.ifWell - fit.ifMistaken
-    if (gain > best.gain) best = { gain, index: fit.index }
-  }
+    const lastSound = fits[order + 1]?.index ?? Math.max(-1, fit.index - 3)
+    if (gain > best.gain) best = { gain, index: lastSound + 1 }
+  })
   return best.index
 }
