@@ -49,7 +49,7 @@ async function replay (path) {
   }
 
   if (!play) throw new Error('The trace is empty.')
-  if (ignored.length > 0) console.error(`${trace}: Ignored as the app would: ${ignored.length} bad line(s), the first at line ${ignored[0]}.`)
+  if (ignored.length > 0) console.error(`${trace}: Ignored ${ignored.length} invalid line(s), the first at line ${ignored[0]}.`)
 }
 
 function checkedBorehole (fields) {

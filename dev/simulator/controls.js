@@ -33,7 +33,13 @@ export const CONTROL_SECTIONS = {
     }],
     reel: ['Reel link', { on: 'In range', away: 'Out of range', silent: 'Goes silent', stuck: 'Encoder stuck' }],
     spare: ['Spare probe', { off: 'Switched off', on: 'Switched on (2 ft)' }],
-    calibration: ['Probe’s dates', { valid: 'In date', soon: '10 days to go', expired: 'Ran out yesterday', none: 'Not sent', fresh: 'Renewed' }],
+    calibration: ['Probe’s dates', {
+      valid: 'In date',
+      soon: '10 days to go',
+      expired: 'Ran out yesterday',
+      none: 'Not sent',
+      fresh: 'Renewed'
+    }],
     bias: ['Probe’s bias', { usual: 'Small', shifted: 'Shifted', high: 'High', dropped: 'After a fall' }],
     packets: ['Packets', { whole: 'One a message', small: '20 bytes', merged: 'Merged', garbage: 'With garbage' }],
     connects: ['Connects', { reliable: 'First time', flaky: 'After error 133' }]

@@ -133,7 +133,9 @@ export function createSimulatedRadio (controls, calibrationDue) {
     manager,
     drop: kind => [...connections].forEach(([id, { info }]) => info.kind === kind && drop(id)),
     transmit (kind, message) {
-      for (const [id, connection] of connections) if (connection.info.kind === kind && !deviceAt(id).isSilent) connection.transmit?.(message)
+      for (const [id, connection] of connections) {
+        if (connection.info.kind === kind && !deviceAt(id).isSilent) connection.transmit?.(message)
+      }
     }
   }
 }

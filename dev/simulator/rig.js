@@ -23,7 +23,8 @@ export function createRig (controls) {
   function tiltOn (axis, warmthC) {
     const { signal, bias, mistake } = controls.get()
     const spike = random.chance(signal === 'spiky' ? 0.02 : 0.001) ? random.sign() * (signal === 'spiky' ? 0.03 : 0.006) : 0
-    const faultOnA = EXTRA_BIAS_DEG[bias] + (mistake === 'grit' ? 0.3 : 0) + (signal === 'creeping' ? 0.0025 * (seconds - (stop?.at ?? 0)) : 0)
+    const creepDeg = signal === 'creeping' ? 0.0025 * (seconds - (stop?.at ?? 0)) : 0
+    const faultOnA = EXTRA_BIAS_DEG[bias] + (mistake === 'grit' ? 0.3 : 0) + creepDeg
 
     const tilt = seenTurnedBy(rig.casing(rig.depthM), rig.turnDeg)[axis] + PROBE_BIAS_DEG[axis] + 0.002 * warmthC +
       (stop?.[axis](seconds - stop.at) ?? 0) + random.normal(NOISE_DEG[signal] ?? 0.0007) + spike + (axis === 'a' ? faultOnA : 0)

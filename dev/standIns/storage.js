@@ -1,10 +1,16 @@
-/** The real storage, failing when the panel says so. */
+/** Wraps `storage` so that its calls reject while the `storage` control selects a fault. */
 export function withStagedFaults (storage, controls) {
-  const unless = (fault, message, call) => (...args) => controls.get().storage === fault ? Promise.reject(new Error(message)) : call(...args)
+  function injectFault (fault, message, method) {
+    return async (...args) => {
+      if (controls.get().storage === fault) throw new Error(message)
+      return storage[method](...args)
+    }
+  }
+
   return {
-    getMany: unless('unreadable', 'disk I/O error', storage.getMany),
-    getAllKeys: unless('unreadable', 'disk I/O error', storage.getAllKeys),
-    setMany: unless('full', 'database or disk is full', storage.setMany),
-    removeMany: storage.removeMany
+    getMany: injectFault('unreadable', 'disk I/O error', 'getMany'),
+    getAllKeys: injectFault('unreadable', 'disk I/O error', 'getAllKeys'),
+    setMany: injectFault('full', 'database or disk is full', 'setMany'),
+    removeMany: keys => storage.removeMany(keys)
   }
 }

@@ -64,7 +64,14 @@ export function ActionMenu ({ actions, onClose, ...dialog }) {
 
 const buildStyles = ({ colors, radius, space }) => ({
   room: { flex: 1 },
-  surface: { backgroundColor: colors.raised, borderRadius: radius * 1.5, width: '91%', maxWidth: 460, maxHeight: '92%', alignSelf: 'center' },
+  surface: {
+    backgroundColor: colors.raised,
+    borderRadius: radius * 1.5,
+    width: '91%',
+    maxWidth: 460,
+    maxHeight: '92%',
+    alignSelf: 'center'
+  },
   dialog: { flexShrink: 1, gap: space * 2, paddingTop: space * 2.5, paddingBottom: space * 2 },
   body: { gap: space * 1.5 },
   inset: { paddingHorizontal: space * 2 },

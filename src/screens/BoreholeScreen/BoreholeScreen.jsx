@@ -56,7 +56,13 @@ export function BoreholeScreen ({ navigation, route: { params: { boreholeId } } 
       {!held.isReady && <Unavailable held={held} />}
       {held.isReady && surveys.length > 0 && <RecordList records={surveys} renderRecord={renderSurvey} header={header} />}
       {held.isReady && surveys.length === 0 && (
-        <EmptyState icon="chart-bell-curve-cumulative" title={t('borehole.empty')} text={t('borehole.emptyText', { geometry })} detail={borehole.notes} action={{ ...importing, kind: 'outlined' }} />
+        <EmptyState
+          icon="chart-bell-curve-cumulative"
+          title={t('borehole.empty')}
+          text={t('borehole.emptyText', { geometry })}
+          detail={borehole.notes}
+          action={{ ...importing, kind: 'outlined' }}
+        />
       )}
     </Screen>
   )

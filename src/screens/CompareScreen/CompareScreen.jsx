@@ -35,9 +35,10 @@ function Comparison ({ titles, record: { survey } }) {
 
   const { change } = compared[0]
   const showsChange = change !== null && (measure === 'incremental' || prefersChange)
-  const nameOf = ({ id, startedAt }) => t(id === baselineId ? 'compare.baselineOf' : 'compare.surveyOf', { date: formatDateTime(startedAt) })
+  const getSurveyLabel = ({ id, startedAt }) =>
+    t(id === baselineId ? 'compare.baselineOf' : 'compare.surveyOf', { date: formatDateTime(startedAt) })
   const series = compared.map(each => ({
-    ...seriesLook(theme, each.slot), label: nameOf(each.survey), profile: showsChange ? each.change.points : each.shape
+    ...seriesLook(theme, each.slot), label: getSurveyLabel(each.survey), profile: showsChange ? each.change.points : each.shape
   }))
 
   return (
@@ -92,7 +93,7 @@ function Comparison ({ titles, record: { survey } }) {
       {compared.filter(each => each.survey.id !== baselineId && each.change?.depthsLeftOut.length > 0).map(each => (
         <Notice
           key={each.survey.id}
-          title={`${t('charts.leftOut', { count: each.change.depthsLeftOut.length })} · ${nameOf(each.survey)}`}
+          title={`${t('charts.leftOut', { count: each.change.depthsLeftOut.length })} · ${getSurveyLabel(each.survey)}`}
           text={describeDepths(t, units, each.change.depthsLeftOut, Math.min(...compared.map(other => other.survey.intervalM)))}
         />
       ))}

@@ -32,8 +32,8 @@ function Export ({ titles, record }) {
   const sendTo = destination => () => {
     const about = { site: site.name, borehole: borehole.code, date: formatDateTime(survey.startedAt) }
     setResult(null)
-    return dispatch(exportSurvey(record, { formats, destination, subject: t('export.subject', about), message: t('export.message', about) }))
-      .then(setResult, error => setResult({ outcome: 'failed', error }))
+    const request = { formats, destination, subject: t('export.subject', about), message: t('export.message', about) }
+    return dispatch(exportSurvey(record, request)).then(setResult, error => setResult({ outcome: 'failed', error }))
   }
 
   const footer = (

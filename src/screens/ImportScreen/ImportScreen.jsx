@@ -44,7 +44,12 @@ export function ImportScreen ({ navigation, route: { params: { boreholeId } } })
   if (lines.length === 0 && !pickError) {
     return (
       <Screen {...titles}>
-        <EmptyState icon="tray-arrow-down" title={t('import.empty')} text={t('import.emptyText', { borehole: borehole.code })} action={choose} />
+        <EmptyState
+          icon="tray-arrow-down"
+          title={t('import.empty')}
+          text={t('import.emptyText', { borehole: borehole.code })}
+          action={choose}
+        />
       </Screen>
     )
   }

@@ -22,13 +22,21 @@ export function SettingsScreen () {
   const [editing, setEditing] = useState(null)
 
   const save = changes => dispatch(saveSettings(changes))
+  const saveUnits = unit => save({ units: unit })
+  const saveLink = name => dispatch(chooseLink(name))
   const dialog = { title: editing && t(`settings.${editing}.title`), onSave: save, onClose: () => setEditing(null) }
 
   const valueRow = (name, icon, description) => (
     <ListRow icon={icon} title={t(`settings.${name}.title`)} description={description} onPress={() => setEditing(name)} />
   )
   const switchRow = (name, icon, onChange) => (
-    <SwitchRow icon={icon} title={t(`settings.${name}.title`)} description={t(`settings.${name}.text`)} value={settings[name]} onChange={onChange} />
+    <SwitchRow
+      icon={icon}
+      title={t(`settings.${name}.title`)}
+      description={t(`settings.${name}.text`)}
+      value={settings[name]}
+      onChange={onChange}
+    />
   )
 
   return (
@@ -58,10 +66,10 @@ export function SettingsScreen () {
       </Section>
 
       {editing === 'units' && (
-        <ChoiceDialog {...dialog} setting="units" choices={['m', 'ft']} chosen={settings.units} onSave={choice => save({ units: choice })} />
+        <ChoiceDialog {...dialog} setting="units" choices={['m', 'ft']} chosen={settings.units} onSave={saveUnits} />
       )}
       {editing === 'link' && (
-        <ChoiceDialog {...dialog} setting="link" choices={Object.keys(links)} chosen={linkName} onSave={name => dispatch(chooseLink(name))} />
+        <ChoiceDialog {...dialog} setting="link" choices={Object.keys(links)} chosen={linkName} onSave={saveLink} />
       )}
       {editing === 'operator' && <OperatorDialog {...dialog} stored={settings} />}
       {editing === 'interval' && <IntervalDialog {...dialog} stored={{ defaultIntervalM }} />}

@@ -30,7 +30,11 @@ export function SiteScreen ({ navigation, route: { params: { siteId } } }) {
       description={`${t('site.depth', { depth: units.length(bottomDepthM) })} · ${t('counts.surveys', { count: summary.surveyCount })}`}
       onPress={() => navigation.navigate('Borehole', { boreholeId: id })}
       actions={[{ icon: 'pencil-outline', label: t('common.edit'), onPress: () => openForm(id) }]}
-      deletion={{ title: t('deletion.title', { name: code }), text: describeLoss(t, summary), onConfirm: () => dispatch(deleteBorehole(id)) }}
+      deletion={{
+        title: t('deletion.title', { name: code }),
+        text: describeLoss(t, summary),
+        onConfirm: () => dispatch(deleteBorehole(id))
+      }}
     >
       <Row wrap gap={0.5}>
         {summary.lastSurveyAt && <QualityBadge quality={summary.latestQuality} />}

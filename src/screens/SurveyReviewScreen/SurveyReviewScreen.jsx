@@ -42,6 +42,7 @@ function Review ({ titles, record, previousRows }) {
   const isLocked = survey.status === 'complete'
   const reopen = firstEvent => enterRun({ ...ids, firstEvent })
   const close = () => setDialog(null)
+  const editNotesAction = { icon: 'note-edit-outline', label: t('review.editNotes'), onPress: () => setDialog('notes') }
 
   const footer = (
     <Row wrap>
@@ -66,7 +67,7 @@ function Review ({ titles, record, previousRows }) {
   const table = header => <ReadingsTable rows={rows} checksums={checksums} header={header} onOpen={row => setDialog({ row })} />
 
   return (
-    <Screen {...titles} actions={[{ icon: 'note-edit-outline', label: t('review.editNotes'), onPress: () => setDialog('notes') }]} footer={footer}>
+    <Screen {...titles} actions={[editNotesAction]} footer={footer}>
       <View style={styles.columns}>
         {(isTablet || view !== 'table') && <ScrollView tabIndex={0} style={styles.column}>{overview}</ScrollView>}
         {(isTablet || view === 'table') && <View style={styles.column}>{table(isTablet ? null : overview)}</View>}

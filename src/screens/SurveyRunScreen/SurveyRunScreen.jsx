@@ -20,7 +20,8 @@ import { useRunControls } from './useRunControls'
 export function SurveyRunScreen ({ route: { params: { boreholeId, surveyId, firstEvent } } }) {
   const code = useSelector(state => selectBorehole(state, boreholeId).code)
   const { held, record } = useSurveyRecord(boreholeId, surveyId)
-  return record ? <OpenRun code={code} record={record} firstEvent={firstEvent} /> : <Screen title={code}><Unavailable held={held} /></Screen>
+  if (!record) return <Screen title={code}><Unavailable held={held} /></Screen>
+  return <OpenRun code={code} record={record} firstEvent={firstEvent} />
 }
 
 function OpenRun ({ code, record, firstEvent }) {

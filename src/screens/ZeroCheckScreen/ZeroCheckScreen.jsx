@@ -30,7 +30,9 @@ export function ZeroCheckScreen ({ navigation, route: { params: { serial } } }) 
     <>
       {!isStreaming && !check && <Text variant="labelMedium" tone="muted">{t('obstacle.no-stream')}</Text>}
       <Row wrap>
-        {step !== 'first' && <Button grow forGloves kind="secondary" label={t('zeroCheck.restart')} disabled={isReading} onPress={restart} />}
+        {step !== 'first' && (
+          <Button grow forGloves kind="secondary" label={t('zeroCheck.restart')} disabled={isReading} onPress={restart} />
+        )}
         {check
           ? <Button grow forGloves label={t('common.done')} onPress={navigation.goBack} />
           : <Button grow forGloves label={t(isReading ? 'run.reading' : 'run.read')} disabled={isReading || !isStreaming} onPress={read} />}

@@ -33,7 +33,10 @@ export function DepthDialog ({ entries, onRetake, onClose }) {
             {isReading(entry) ? circumstances(entry) : [t('reading.skipped'), entry.skipReason].filter(Boolean).join(': ')}
           </Text>
           {onRetake && (
-            <Button label={t(entries.length > 1 ? 'review.retakePass' : 'run.retake', { pass: entry.pass })} onPress={() => retake(entry)} />
+            <Button
+              label={t(entries.length > 1 ? 'review.retakePass' : 'run.retake', { pass: entry.pass })}
+              onPress={() => retake(entry)}
+            />
           )}
         </Section>
       ))}

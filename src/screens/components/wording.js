@@ -3,7 +3,9 @@ const MOST_DEPTHS_NAMED = 12
 /** What goes with a deleted site or borehole. */
 export function describeLoss (t, { surveyCount, unexportedCount }) {
   if (surveyCount === 0) return t('deletion.noSurveys')
-  const exported = unexportedCount === 0 ? t('deletion.allExported', { count: surveyCount }) : t('deletion.unexported', { count: unexportedCount })
+  const exported = unexportedCount === 0
+    ? t('deletion.allExported', { count: surveyCount })
+    : t('deletion.unexported', { count: unexportedCount })
   return `${t('deletion.surveys', { count: surveyCount })} ${exported} ${t('deletion.final')}`
 }
 

@@ -14,7 +14,11 @@ export function FormDialog ({ form, onSave, onClose, label, ...dialog }) {
 
   return (
     <>
-      <Dialog {...dialog} action={{ label: label ?? t('common.save'), onPress: save }} onClose={dirtyFields.notes ? () => setAsking(true) : onClose} />
+      <Dialog
+        {...dialog}
+        action={{ label: label ?? t('common.save'), onPress: save }}
+        onClose={dirtyFields.notes ? () => setAsking(true) : onClose}
+      />
       {isAsking && <ConfirmDialog {...discardQuestion(t)} onConfirm={onClose} onClose={() => setAsking(false)} />}
     </>
   )

@@ -18,7 +18,11 @@ export function useFields (kinds, stored, problemsOf) {
   const mapFields = make => Object.fromEntries(Object.entries(kinds).map(([name, kind]) => [name, make(name, FIELD_KINDS[kind])]))
   const [shown] = useState(() => mapFields((name, kind) => kind.show(stored[name], unit)))
 
-  const readField = (texts, name, kind) => texts[name] && texts[name] === shown[name] ? { value: stored[name] } : kind.read(texts[name], unit)
+  function readField (texts, name, kind) {
+    const isUnchanged = texts[name] && texts[name] === shown[name]
+    return isUnchanged ? { value: stored[name] } : kind.read(texts[name], unit)
+  }
+
   const valuesOf = texts => mapFields((name, kind) => readField(texts, name, kind).value)
 
   function describe ({ code, min, max }, kind) {

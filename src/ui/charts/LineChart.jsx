@@ -44,7 +44,9 @@ export function LineChart ({ title, x, y, series, limits = [], flagged = [], hei
               {points.length <= MOST_DOTS && points.map((point, dot) => <Circle key={dot} {...centre(point)} r={2.5} fill={color} />)}
             </G>
           ))}
-          {flagged.map((point, index) => <Circle key={index} {...centre(point)} r={6} fill="none" stroke={tones.fair.ink} strokeWidth={2} />)}
+          {flagged.map((point, index) => (
+            <Circle key={index} {...centre(point)} r={6} fill="none" stroke={tones.fair.ink} strokeWidth={2} />
+          ))}
         </Svg>
       )}
     </View>

@@ -20,12 +20,13 @@ export function SurveyRow ({ survey, isBaseline }) {
   const ids = { boreholeId: survey.boreholeId, surveyId: survey.id }
   const date = formatDateTime(survey.startedAt)
   const isExported = isFullyExported(survey)
+  const exportLabel = t(isExported ? 'borehole.exported' : 'borehole.notExported')
   const canBeBaseline = survey.status === 'complete' && !isBaseline
 
   return (
     <RecordRow
       title={date}
-      description={[survey.probeSerial, survey.operator, t(isExported ? 'borehole.exported' : 'borehole.notExported')].filter(Boolean).join(' · ')}
+      description={[survey.probeSerial, survey.operator, exportLabel].filter(Boolean).join(' · ')}
       onPress={() => navigation.navigate('SurveyReview', ids)}
       actions={[
         { icon: 'export-variant', label: t('export.title'), onPress: () => navigation.navigate('Export', ids) },

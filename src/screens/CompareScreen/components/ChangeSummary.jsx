@@ -20,7 +20,8 @@ export function ChangeSummary ({ survey, baselineId, change, measure, axis }) {
       label: t('compare.setBaseline', { date: formatDate(earliest.startedAt) }),
       onPress: () => dispatch(chooseBaseline(earliest))
     }
-    return <Notice title={t('compare.noBaseline')} text={t(offer ? 'compare.noBaselineText' : 'compare.noCompleteText')} actions={[offer]} />
+    const text = t(offer ? 'compare.noBaselineText' : 'compare.noCompleteText')
+    return <Notice title={t('compare.noBaseline')} text={text} actions={[offer]} />
   }
   if (baselineId === survey.id) return <Notice text={t('compare.isBaseline')} />
   if (!change) return null

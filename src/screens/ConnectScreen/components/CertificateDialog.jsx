@@ -22,7 +22,14 @@ export function CertificateDialog ({ info, dates, onClose }) {
       onClose={onClose}
     >
       {Object.keys(KINDS).map(name => (
-        <Field key={name} form={form} name={name} label={t(`certificate.${name}`)} readOnly={Boolean(info[name])} hint={info[name] && t('certificate.sent')} />
+        <Field
+          key={name}
+          form={form}
+          name={name}
+          label={t(`certificate.${name}`)}
+          readOnly={Boolean(info[name])}
+          hint={info[name] && t('certificate.sent')}
+        />
       ))}
     </FormDialog>
   )

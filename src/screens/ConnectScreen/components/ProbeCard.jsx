@@ -22,7 +22,12 @@ export function ProbeCard ({ info }) {
   const probe = useSelector(state => selectCalibration(state, info, today))
   const [isTyping, setTyping] = useState(false)
 
-  const dateOf = field => probe[field] && (info[field] ? formatDate(probe[field]) : t('calibration.typed', { date: formatDate(probe[field]) }))
+  function formatDateField (field) {
+    if (!probe[field]) return null
+    const date = formatDate(probe[field])
+    return info[field] ? date : t('calibration.typed', { date })
+  }
+
   const lacksDates = !info.calibrationDate || !info.calibrationDue
   const typeDates = { label: t(probe.calibrationTyped ? 'certificate.edit' : 'certificate.type'), onPress: () => setTyping(true) }
 
@@ -40,8 +45,8 @@ export function ProbeCard ({ info }) {
           [t('instrument.model'), probe.model],
           [t('instrument.firmware'), probe.firmware],
           [t('boreholeFields.wheelbaseM'), probe.wheelbaseM && units.length(probe.wheelbaseM)],
-          [t('calibration.date'), dateOf('calibrationDate')],
-          [t('calibration.due'), dateOf('calibrationDue')]
+          [t('calibration.date'), formatDateField('calibrationDate')],
+          [t('calibration.due'), formatDateField('calibrationDue')]
         ]}
       />
       <LiveTilt />

@@ -36,7 +36,10 @@ function Contents ({ contents: { siteName, boreholeCode, survey, depthsLeftOut, 
         <Text variant="bodyMedium" tone="muted">{t('counts.depths', { count: readCount })} · {describeGeometry(t, units, survey)}</Text>
       </Stack>
       {depthsLeftOut.length > 0 && (
-        <Notice title={t('charts.leftOut', { count: depthsLeftOut.length })} text={describeDepths(t, units, depthsLeftOut, survey.intervalM)} />
+        <Notice
+          title={t('charts.leftOut', { count: depthsLeftOut.length })}
+          text={describeDepths(t, units, depthsLeftOut, survey.intervalM)}
+        />
       )}
       {warnings.map(({ code, details }) => <Notice key={code} tone="fair" text={t(`formats.${code}`, details)} />)}
     </>

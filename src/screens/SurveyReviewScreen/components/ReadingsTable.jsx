@@ -31,7 +31,9 @@ export function ReadingsTable ({ rows, checksums, header, onOpen }) {
       maintainVisibleContentPosition={FOLLOW_TOP}
       renderItem={({ item }) => (
         <TextGrowthLimit value={1.15}>
-          {item === HEADINGS ? <Headings isEmpty={items.length === 1} /> : <DepthBlock row={item} checksum={checksumAt.get(item.index)} onOpen={onOpen} />}
+          {item === HEADINGS
+            ? <Headings isEmpty={items.length === 1} />
+            : <DepthBlock row={item} checksum={checksumAt.get(item.index)} onOpen={onOpen} />}
         </TextGrowthLimit>
       )}
     />
@@ -46,7 +48,9 @@ function Headings ({ isEmpty }) {
   return (
     <Row gap={0} style={styles.headings}>
       <Text variant="labelMedium" tone="muted" style={styles.axis}>(°)</Text>
-      {COLUMNS.map(column => <Text key={column} variant="labelMedium" tone="muted" style={styles.cell}>{t(`review.columns.${column}`)}</Text>)}
+      {COLUMNS.map(column => (
+        <Text key={column} variant="labelMedium" tone="muted" style={styles.cell}>{t(`review.columns.${column}`)}</Text>
+      ))}
     </Row>
   )
 }

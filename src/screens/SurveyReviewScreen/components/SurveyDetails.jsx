@@ -27,7 +27,12 @@ export function SurveyDetails ({ survey }) {
         />
         <Facts facts={[[t('borehole.depths'), describeGeometry(t, units, survey)]]} />
         {survey.depthReference && <Text variant="bodyMedium" tone="muted">{describeReference(t, units, survey.depthReference)}</Text>}
-        <Facts facts={['completedAt', 'exportedAt'].map(field => [t(`details.${field}`), survey[field] && formatDateTime(survey[field])])} />
+        <Facts
+          facts={[
+            [t('details.completedAt'), survey.completedAt && formatDateTime(survey.completedAt)],
+            [t('details.exportedAt'), survey.exportedAt && formatDateTime(survey.exportedAt)]
+          ]}
+        />
       </Card>
       <Section title={t('common.notes')}>
         <Text tone={survey.notes ? 'normal' : 'muted'}>{survey.notes || t('details.noNotes')}</Text>

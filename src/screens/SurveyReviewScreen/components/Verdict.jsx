@@ -36,7 +36,9 @@ export function Verdict ({ record, previousRows, onRemedy }) {
       {depths.length > 0 && (
         <Notice tone="fair" title={t('verdict.retake', { count: depths.length })}>
           {depths.slice(0, shownCount).map(concern => <Concern key={concern.index} {...concern} onRemedy={onRemedy} />)}
-          {depths.length > shownCount && <Button kind="quiet" label={t('verdict.more')} onPress={() => setShownCount(shownCount + DEPTHS_MORE)} />}
+          {depths.length > shownCount && (
+            <Button kind="quiet" label={t('verdict.more')} onPress={() => setShownCount(shownCount + DEPTHS_MORE)} />
+          )}
         </Notice>
       )}
     </>

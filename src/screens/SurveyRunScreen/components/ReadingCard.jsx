@@ -15,7 +15,9 @@ export function ReadingCard ({ candidate: { reading, checksum, change, doubts, w
     <Stack gap={0.25} role="group" aria-label={t('reading.onOffer')} style={[styles.card, { borderColor: tones[reading.quality].ink }]}>
       <ReadingFigures reading={reading} />
       {checksum && (
-        <Text variant="bodyMedium" tone={warning ? 'fair' : 'muted'}>{t(warning ? 'reading.oddChecksum' : 'reading.checksum', angles(checksum))}</Text>
+        <Text variant="bodyMedium" tone={warning ? 'fair' : 'muted'}>
+          {t(warning ? 'reading.oddChecksum' : 'reading.checksum', angles(checksum))}
+        </Text>
       )}
       {change && <Text variant="bodyMedium" tone="muted">{t('reading.change', angles(change))}</Text>}
       {doubts.length > 0 && (

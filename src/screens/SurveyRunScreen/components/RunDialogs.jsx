@@ -73,7 +73,11 @@ function menuActions (t, run, survey, { ask, amend, connect }) {
     !run.isRevisit && asking('debug-step-over', t('skip.action'), 'skip'),
     !run.isRevisit && asking('arrow-expand-up', t('blockage.title'), 'blockage'),
     usesReel && asking('crosshairs', t('setup.setReference'), 'reference'),
-    { icon: 'tape-measure', label: t(usesReel ? 'run.useMarks' : 'run.useReel'), onPress: () => amend({ depthSource: usesReel ? 'marks' : 'reel' }) },
+    {
+      icon: 'tape-measure',
+      label: t(usesReel ? 'run.useMarks' : 'run.useReel'),
+      onPress: () => amend({ depthSource: usesReel ? 'marks' : 'reel' })
+    },
     asking('restart', t('warning.remedy.restart'), 'restart'),
     { icon: 'bluetooth', label: t('run.instruments'), onPress: connect }
   ]

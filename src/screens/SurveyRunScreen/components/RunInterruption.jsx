@@ -17,7 +17,8 @@ export function RunInterruption ({ run, survey, controls }) {
   if (survey.depthSource === 'marks') return null
   if (reel.status === 'lost') return <LostNotice kinds={['reel']} actions={[useMarks]} />
   if (reel.status !== 'connected') {
-    return <Notice isUrgent tone="fair" title={t('run.noReel')} actions={[useMarks, { label: t('connect.title'), onPress: controls.connect }]} />
+    const connectAction = { label: t('connect.title'), onPress: controls.connect }
+    return <Notice isUrgent tone="fair" title={t('run.noReel')} actions={[useMarks, connectAction]} />
   }
 
   return run.depthJump && (

@@ -32,7 +32,8 @@ export function SkipDialog ({ depthM, send, onClose }) {
 
 export function BlockageDialog ({ survey, index, send, onClose }) {
   const { t } = useTranslation()
-  const form = useFields({ reachedM: 'depth', reason: 'text' }, { reachedM: null, reason: t('blockage.reason') }, ({ reachedM, reason }) => ({
+  const initialValues = { reachedM: null, reason: t('blockage.reason') }
+  const form = useFields({ reachedM: 'depth', reason: 'text' }, initialValues, ({ reachedM, reason }) => ({
     reachedM: rangeProblem(reachedM, { min: survey.topDepthM, max: depthAt(survey, index) }) ??
       (firstIndexAtOrAbove(survey, reachedM) > index ? null : { code: 'nothing-blocked' }),
     reason: reasonProblem(reason)
@@ -44,7 +45,14 @@ export function BlockageDialog ({ survey, index, send, onClose }) {
   }
 
   return (
-    <FormDialog title={t('blockage.title')} text={t('blockage.text')} label={t('blockage.confirm')} form={form} onSave={skip} onClose={onClose}>
+    <FormDialog
+      title={t('blockage.title')}
+      text={t('blockage.text')}
+      label={t('blockage.confirm')}
+      form={form}
+      onSave={skip}
+      onClose={onClose}
+    >
       <Field form={form} name="reachedM" label={t('blockage.reached')} autoFocus />
       <Field form={form} name="reason" label={t('skip.reason')} selectTextOnFocus />
     </FormDialog>

@@ -33,7 +33,9 @@ export const CheckHistory = memo(function CheckHistory ({ history }) {
           />
         ))}
       </Card>
-      {shown.length < history.length && <Button kind="quiet" label={t('zeroCheck.older')} onPress={() => setShownCount(shownCount + PAGE)} />}
+      {shown.length < history.length && (
+        <Button kind="quiet" label={t('zeroCheck.older')} onPress={() => setShownCount(shownCount + PAGE)} />
+      )}
     </Section>
   )
 })

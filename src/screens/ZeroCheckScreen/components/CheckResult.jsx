@@ -16,7 +16,12 @@ export function CheckResult ({ check: { result, reason, checksum, noise } }) {
 
   return (
     <Card>
-      <Notice isUrgent tone={RESULT_TONES[result]} title={t(`zeroCheck.result.${result}`)} text={t(`zeroCheck.advice.${reason ?? result}`)} />
+      <Notice
+        isUrgent
+        tone={RESULT_TONES[result]}
+        title={t(`zeroCheck.result.${result}`)}
+        text={t(`zeroCheck.advice.${reason ?? result}`)}
+      />
       <Facts facts={AXES.flatMap(factsFor)} />
     </Card>
   )
