@@ -1,3 +1,4 @@
+import { MAX_LENGTH } from '../survey/limits'
 import { asRecorded } from '../tools/dates'
 import { FormatError } from './FormatError'
 import { checkFileSize, readSurveyFile } from './readSurveyFile'
@@ -21,7 +22,7 @@ export async function planImport (files, borehole, existingSurveys) {
   // One at a time, so that only one file's bytes are in memory.
   for (const file of files) lines.push(await readPicked(file, borehole))
 
-  const held = existingSurveys.map(survey => ({ ...identityOf(survey), id: survey.id }))
+  const held = existingSurveys.map(survey => ({ ...identityOf(survey), id: survey.id, notes: survey.notes }))
   const taken = []
   for (const line of fullestFirst(lines.filter(line => line.contents))) {
     const identity = identityOf(line.contents.survey)
@@ -33,11 +34,18 @@ export async function planImport (files, borehole, existingSurveys) {
     } else if (takenTwin) {
       line.refusal = { code: 'pickedTwice', details: { name: takenTwin.name } }
     } else {
-      if (heldTwin) line.replacesId = heldTwin.id
+      if (heldTwin) Object.assign(line, planReplacement(line.contents, heldTwin))
       taken.push({ ...identity, name: line.name })
     }
   }
   return lines
+}
+
+// The replacement keeps the notes that were typed on `storedSurvey`.
+function planReplacement (contents, storedSurvey) {
+  const notes = [...new Set([contents.survey.notes, storedSurvey.notes])].filter(Boolean).join('\n\n')
+  if (notes.length > MAX_LENGTH.notes) return { refusal: { code: 'mergedNotesTooLong', details: { max: MAX_LENGTH.notes } } }
+  return { replacesId: storedSurvey.id, contents: { ...contents, survey: { ...contents.survey, notes } } }
 }
 
 async function readPicked (file, borehole) {

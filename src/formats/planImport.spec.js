@@ -44,6 +44,15 @@ describe('planImport', () => {
       .toEqual(['alreadyImported', 'alreadyImported', 'replaces held', 'pickedTwice'])
   })
 
+  it('appends the notes of the replaced survey', async () => {
+    const [line] = await planImport([CSV], BOREHOLE, [{ ...FROM_GKN.survey, id: 'stored', notes: 'Lock rusted' }])
+    expect(line.contents.survey.notes).toBe('After rain, cap replaced\n\nLock rusted')
+  })
+
+  it('refuses a replacement whose merged notes exceed the length limit', async () => {
+    expect(await verdicts([CSV], { ...FROM_GKN.survey, notes: 'x'.repeat(1990) })).toEqual(['mergedNotesTooLong'])
+  })
+
   it.each([
     [{ probeSerial: 'PRB-0422' }, 'add'],
     [{ startedAt: '2027-01-07T09:15:01.250+01:00' }, 'add'],

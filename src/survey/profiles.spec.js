@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 
 import { depthRows } from './model'
-import { changeFromBaseline, combinedTilt, displacementProfile, largestOf } from './profiles'
+import { changeFromBaseline, combinedTilt, displacementProfile, largestOf, overlaidOnBaseline } from './profiles'
 
 /** `sines` holds sin θ on axis A from the bottom up, or null where the 180° pass was skipped. B leans half as far the other way. */
 function recordOf (sines, { bottomDepthM = 6, intervalM = 0.5, wheelbaseM = 0.5, biasDeg = 0.03 } = {}) {
@@ -94,12 +94,19 @@ describe('changeFromBaseline', () => {
   })
 })
 
-describe('largestOf', () => {
-  const pointsOf = values => values.map((a, index) => ({ depthM: 9 - index, cumulative: { a, b: index } }))
+describe('overlaidOnBaseline', () => {
+  it('coincides with the baseline when the casing is blocked but has not moved', () => {
+    const baseline = recordOf([0.02, 0.01, 0.04])
+    const { points } = changeFromBaseline(recordOf([null, 0.01, 0.04]), baseline)
+    expect(series(overlaidOnBaseline(points, displacementProfile(baseline)), 'cumulative')).toEqual(near([15, 35]))
+  })
+})
 
-  it('is the deepest of the points furthest from zero, on either side', () => {
-    expect(largestOf(pointsOf([1, 'cumulative', -7, 7, 3]), 'a').depthM).toBe(8)
-    expect(largestOf(pointsOf([1, 'cumulative', -7, 7, 3]), 'b').depthM).toBe(6)
+describe('largestOf', () => {
+  const points = [1, -7, 7, 3].map((a, index) => ({ depthM: 9 - index, cumulative: { a, b: index } }))
+
+  it.each([['a', 8], ['b', 6]])('on axis %s is the deepest point with the largest absolute value', (axis, expectedDepthM) => {
+    expect(largestOf(points, 'cumulative', axis).depthM).toBe(expectedDepthM)
   })
 
   it('is null without points', () => {
