@@ -18,7 +18,9 @@ export function createSimulator (options = {}) {
   const rig = createRig(controls)
   const radio = createSimulatedRadio(controls, options.calibrationDue)
   let t = Date.now()
+  let clockOffsetMs = 0
   let lastDepth = {}
+  const getTime = () => Date.now() + clockOffsetMs
 
   function tick () {
     t += SAMPLE_MS
@@ -34,10 +36,15 @@ export function createSimulator (options = {}) {
     if (!isMissed) radio.transmit('probe', { type: 'sample', ...sample, t: signal === 'frozen' ? 0 : t })
   }
 
+  function sendDueSamples () {
+    const now = getTime()
+    while (t + SAMPLE_MS <= now) tick()
+  }
+
   // A real probe doesn't slow down when the page is busy, so late samples arrive in a burst.
-  const clock = setInterval(() => {
-    if (Math.abs(Date.now() - t) > LONGEST_CATCH_UP_MS) t = Date.now() - SAMPLE_MS
-    while (t + SAMPLE_MS <= Date.now()) tick()
+  setInterval(() => {
+    if (Math.abs(getTime() - t) > LONGEST_CATCH_UP_MS) t = getTime() - SAMPLE_MS
+    sendDueSamples()
   }, SAMPLE_MS)
 
   // A probe tells its dates only as it connects.
@@ -62,6 +69,10 @@ export function createSimulator (options = {}) {
       radio.drop('reel')
       rig.encoderErrorM = -rig.depthM
     },
-    stop: () => clearInterval(clock)
+    /** Sends the next `durationMs` of messages at once. */
+    fastForward (durationMs) {
+      clockOffsetMs += durationMs
+      sendDueSamples()
+    }
   }
 }

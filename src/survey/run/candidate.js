@@ -11,7 +11,9 @@ export function offer (state, measurement) {
   const deciding = { ...state, phase: 'deciding', candidate, voided: null }
 
   const isClean = candidate.doubts.length === 0 && !candidate.warning
-  if (isClean && state.conditions.mode === 'hands-free' && !state.isAsking) return onAccept(deciding, {})
+  if (isClean && state.conditions.mode === 'hands-free' && !state.isAsking) {
+    return onAccept({ ...deciding, candidate: { ...candidate, isAutoAccepted: true } }, {})
+  }
   return isClean && state.conditions.mode === 'tap' ? outcome(deciding) : outcome(deciding, cue('attention'))
 }
 

@@ -110,6 +110,21 @@ describe('hands-free mode', () => {
     expect([run.saves.length, run.cues]).toEqual([1, ['saved']])
   })
 
+  it('shows no candidate while it saves', () => {
+    const run = startHandsFree()
+    run.confirmsSaves = false
+    run.sendSteadySamples(40)
+    expect(run.summary).toMatchObject({ isSaving: true, candidate: null })
+  })
+
+  it('offers the reading for Accept when its save fails', () => {
+    const run = startHandsFree()
+    run.confirmsSaves = false
+    run.sendSteadySamples(40)
+    run.sendEvent('save-failed')
+    expect(run.summary).toMatchObject({ phase: 'deciding', candidate: { reading: { tiltADeg: 0.8 } } })
+  })
+
   it('asks about a fair reading', () => {
     const run = startHandsFree()
     run.sendSamples(buildSquareWave(200, 0.8, 0.005))
