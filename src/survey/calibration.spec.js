@@ -35,7 +35,8 @@ describe('calibrationDates', () => {
   const certificate = { calibrationDate: '2027-01-01', calibrationDue: '2028-01-01' }
 
   it('uses the certificate when the probe sends no dates', () => {
-    expect(calibrationDates({ calibrationDate: null, calibrationDue: null }, certificate)).toEqual({ ...certificate, calibrationTyped: true })
+    expect(calibrationDates({ calibrationDate: null, calibrationDue: null }, certificate))
+      .toEqual({ ...certificate, calibrationTyped: true })
   })
 
   it('ignores the certificate when the probe sends dates', () => {

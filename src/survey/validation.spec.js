@@ -44,7 +44,8 @@ describe('siteProblems', () => {
   })
 
   it('rejects a name of 81 and notes of 2,001 characters', () => {
-    expect(getProblemCodes(siteProblems({ name: 'x'.repeat(81), notes: 'x'.repeat(2001) }))).toEqual({ name: 'too-long', notes: 'too-long' })
+    expect(getProblemCodes(siteProblems({ name: 'x'.repeat(81), notes: 'x'.repeat(2001) })))
+      .toEqual({ name: 'too-long', notes: 'too-long' })
   })
 })
 

@@ -11,16 +11,17 @@ const MODES = { primary: 'contained', danger: 'contained', secondary: 'contained
 export function Button ({ label, onPress, kind = 'primary', forGloves, grow, style, ...props }) {
   const { colors } = useTheme()
   const styles = useStyles(buildStyles)
-  const handlePress = useSinglePress(onPress)
+  const { handlePress, isSlow } = useSinglePress(onPress)
 
   return (
     <PaperButton
       mode={MODES[kind]}
       onPress={handlePress}
+      loading={isSlow}
       maxFontSizeMultiplier={Math.min(use(TextGrowthLimit), 1.5)}
       style={[styles.button, grow && styles.grow, style]}
       contentStyle={forGloves ? styles.gloveContent : styles.content}
-      labelStyle={[!props.icon && styles.label, forGloves && styles.gloveLabel]}
+      labelStyle={[!props.icon && !isSlow && styles.label, forGloves && styles.gloveLabel]}
       {...kind === 'danger' && { buttonColor: colors.error, textColor: colors.onError }}
       {...props}
     >

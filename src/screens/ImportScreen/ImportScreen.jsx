@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
 
@@ -17,30 +17,34 @@ export function ImportScreen ({ navigation, route: { params: { boreholeId } } })
   const borehole = useSelector(state => selectBorehole(state, boreholeId))
   const [lines, setLines] = useState([])
   const [pickError, setPickError] = useState(null)
-  const [work, setWork] = useState(null)
+  const isAdding = useRef(false)
   const waiting = lines.filter(line => !line.refusal && !line.isAdded)
 
-  async function pick () {
-    setWork('reading')
+  async function pickFiles () {
+    // Files picked during addSurveys() would not be checked against the surveys still to be added.
+    if (isAdding.current) return
     setPickError(null)
     await dispatch(pickImportFiles(boreholeId)).then(picked => picked.length > 0 && setLines(picked), setPickError)
-    setWork(null)
   }
 
-  // Each survey is one write. After a failure the rest stay on the list, to be added once there is room.
-  async function add () {
-    setWork('adding')
+  // Each survey is one write. After a failed write, the remaining lines stay listed for a retry.
+  async function addSurveys () {
+    isAdding.current = true
+    const addedLines = new Set()
     for (const line of waiting) {
-      if (!await dispatch(importSurvey(boreholeId, line))) return setWork(null)
-      setLines(current => current.map(each => each === line ? { ...line, isAdded: true } : each))
+      if (!await dispatch(importSurvey(boreholeId, line))) break
+      addedLines.add(line)
     }
-    if (navigation.isFocused()) navigation.goBack()
+    isAdding.current = false
+
+    if (addedLines.size < waiting.length) setLines(lines.map(line => addedLines.has(line) ? { ...line, isAdded: true } : line))
+    else if (navigation.isFocused()) navigation.goBack()
   }
 
   const titles = { title: t('import.title'), subtitle: borehole.code }
   if (!held.isReady) return <Screen {...titles}><Unavailable held={held} /></Screen>
 
-  const choose = { label: t('import.choose'), onPress: pick, loading: work === 'reading', disabled: work === 'adding' }
+  const choose = { label: t('import.choose'), onPress: pickFiles }
   if (lines.length === 0 && !pickError) {
     return (
       <Screen {...titles}>
@@ -57,7 +61,7 @@ export function ImportScreen ({ navigation, route: { params: { boreholeId } } })
   const footer = (
     <Row wrap>
       <Button grow kind={waiting.length > 0 ? 'secondary' : 'primary'} {...choose} />
-      {waiting.length > 0 && <Button grow label={t('import.add', { count: waiting.length })} loading={work === 'adding'} onPress={add} />}
+      {waiting.length > 0 && <Button grow label={t('import.add', { count: waiting.length })} onPress={addSurveys} />}
     </Row>
   )
 

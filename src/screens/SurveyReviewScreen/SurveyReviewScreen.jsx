@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react'
+import { useCallback, useMemo, useState } from 'react'
 import { ScrollView, View } from 'react-native'
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
@@ -42,6 +42,7 @@ function Review ({ titles, record, previousRows }) {
   const isLocked = survey.status === 'complete'
   const reopen = firstEvent => enterRun({ ...ids, firstEvent })
   const close = () => setDialog(null)
+  const openDepthDialog = useCallback(row => setDialog({ row }), [])
   const editNotesAction = { icon: 'note-edit-outline', label: t('review.editNotes'), onPress: () => setDialog('notes') }
 
   const footer = (
@@ -64,7 +65,7 @@ function Review ({ titles, record, previousRows }) {
       {(isTablet || view === 'details') && <SurveyDetails survey={survey} />}
     </Stack>
   )
-  const table = header => <ReadingsTable rows={rows} checksums={checksums} header={header} onOpen={row => setDialog({ row })} />
+  const table = header => <ReadingsTable rows={rows} checksums={checksums} header={header} onOpen={openDepthDialog} />
 
   return (
     <Screen {...titles} actions={[editNotesAction]} footer={footer}>

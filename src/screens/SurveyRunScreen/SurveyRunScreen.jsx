@@ -1,4 +1,4 @@
-import { useEffect } from 'react'
+import { useEffect, useMemo } from 'react'
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
@@ -20,7 +20,8 @@ import { useRunControls } from './useRunControls'
 export function SurveyRunScreen ({ route: { params: { boreholeId, surveyId, firstEvent } } }) {
   const code = useSelector(state => selectBorehole(state, boreholeId).code)
   const { held, record } = useSurveyRecord(boreholeId, surveyId)
-  if (!record) return <Screen title={code}><Unavailable held={held} /></Screen>
+  // Until this screen's own hold is ready, a record that is in memory may still be evicted.
+  if (!held.isReady || !record) return <Screen title={code}><Unavailable held={held} /></Screen>
   return <OpenRun code={code} record={record} firstEvent={firstEvent} />
 }
 
@@ -31,10 +32,17 @@ function OpenRun ({ code, record, firstEvent }) {
   const run = useSelector(selectRun)
 
   const isFinished = run?.phase === 'finished' && !run.isSaving
-  const { boreholeId, id: surveyId } = record.survey
+  const { boreholeId, id: surveyId, depthSource } = record.survey
   useEffect(() => {
     if (isFinished) navigation.replace('SurveyReview', { boreholeId, surveyId })
   }, [navigation, isFinished, boreholeId, surveyId])
+
+  // Memoized so that the bar does not render again at each step of the run.
+  const { ask } = controls
+  const barControls = useMemo(() => ({
+    status: <LinkMarks usesReel={depthSource === 'reel'} />,
+    actions: [{ icon: 'dots-vertical', label: t('run.menu'), onPress: () => ask({ name: 'menu' }) }]
+  }), [t, ask, depthSource])
 
   if (!run?.target) return <Screen title={code} />
 
@@ -46,8 +54,7 @@ function OpenRun ({ code, record, firstEvent }) {
       <Screen
         title={code}
         subtitle={t('run.pass', { pass: run.target.pass })}
-        status={<LinkMarks usesReel={record.survey.depthSource === 'reel'} />}
-        actions={[{ icon: 'dots-vertical', label: t('run.menu'), onPress: () => controls.ask({ name: 'menu' }) }]}
+        {...barControls}
         footer={<RunButtons {...parts} />}
         scrolls={isBriefing}
       >

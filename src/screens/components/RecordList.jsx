@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { FAB } from 'react-native-paper'
 import { FlashList } from '@shopify/flash-list'
 
@@ -9,7 +10,6 @@ export const FOLLOW_TOP = { disabled: true }
 
 /** A list of sites, boreholes or surveys. `add` is the floating button's `{ label, onPress }`. */
 export function RecordList ({ records, renderRecord, header, add }) {
-  const { colors } = useTheme()
   const styles = useStyles(buildStyles)
   return (
     <Stack fill>
@@ -21,10 +21,16 @@ export function RecordList ({ records, renderRecord, header, add }) {
         maintainVisibleContentPosition={FOLLOW_TOP}
         contentContainerStyle={add && styles.clearOfButton}
       />
-      {add && <FAB icon="plus" label={add.label} onPress={() => add.onPress()} color={colors.onPrimary} style={styles.button} />}
+      {add && <AddButton {...add} />}
     </Stack>
   )
 }
+
+const AddButton = memo(function AddButton ({ label, onPress }) {
+  const { colors } = useTheme()
+  const styles = useStyles(buildStyles)
+  return <FAB icon="plus" label={label} onPress={onPress} color={colors.onPrimary} style={styles.button} />
+})
 
 const buildStyles = ({ colors, radius, space }) => ({
   clearOfButton: { paddingBottom: space * 12 },

@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { formatSigned } from '../../tools/numbers'
@@ -7,9 +8,9 @@ import { Tilts } from './Tilts'
 
 const WARM_UP_ICONS = { warming: 'thermometer-chevron-up', cooling: 'thermometer-chevron-down', settled: 'thermometer-check' }
 
-export function LiveTilt ({ variant }) {
+export const LiveTilt = memo(function LiveTilt ({ variant }) {
   return <Tilts variant={variant} of={useLive('recentSamples', samples => samples.at(-1))} />
-}
+})
 
 /** Advice only: a probe whose temperature is still changing drifts a little. */
 export function WarmUp () {

@@ -5,7 +5,7 @@ import { useHeldRecords } from './useHeldRecords'
 
 /**
  * A survey with its readings. An unfinished one comes with the rows of the previous survey, which its checks go by.
- * `record` is undefined until both are loaded, and for good when the survey is damaged: show `<Unavailable held>` then.
+ * `record` is undefined until both are in memory, and permanently when the survey is damaged: show `<Unavailable held>` then.
  */
 export function useSurveyRecord (boreholeId, surveyId) {
   const previousId = useSelector(state =>
@@ -17,6 +17,6 @@ export function useSurveyRecord (boreholeId, surveyId) {
   const previous = useSelector(state => selectSurveyRecord(state, boreholeId, previousId))
 
   // A previous survey that can't be read must not keep this one from opening.
-  const isPreviousSettled = !previousId || previousHeld.isReady || previousHeld.error
-  return { held, record: held.isReady && isPreviousSettled ? record : undefined, previousRows: previous?.rows }
+  const isPreviousSettled = !previousId || previous || previousHeld.isReady || previousHeld.error
+  return { held, record: isPreviousSettled ? record : undefined, previousRows: previous?.rows }
 }

@@ -21,7 +21,8 @@ describe('a store of format version 1', () => {
   const loadOnlySurvey = async code => (await loadSurveyRecords(store, findBorehole(code).id))[0]
 
   it('has its settings', () => {
-    expect(selectSettings(store.getState())).toMatchObject({ units: 'ft', handsFree: true, sound: false, goodStdDeg: 0.003, operator: 'AB' })
+    expect(selectSettings(store.getState()))
+      .toMatchObject({ units: 'ft', handsFree: true, sound: false, goodStdDeg: 0.003, operator: 'AB' })
   })
 
   it('has its site', () => {

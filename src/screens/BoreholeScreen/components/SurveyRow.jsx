@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { useDispatch } from 'react-redux'
@@ -11,7 +12,7 @@ import { SurveyBadges } from '../../components/badges'
 import { RecordRow } from '../../components/RecordRow'
 import { useEnterRun } from '../../hooks/useEnterRun'
 
-export function SurveyRow ({ survey, isBaseline }) {
+export const SurveyRow = memo(function SurveyRow ({ survey, isBaseline }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const navigation = useNavigation()
@@ -46,4 +47,4 @@ export function SurveyRow ({ survey, isBaseline }) {
       <Row wrap gap={0.5}><SurveyBadges survey={survey} isBaseline={isBaseline} /></Row>
     </RecordRow>
   )
-}
+})

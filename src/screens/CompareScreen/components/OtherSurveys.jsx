@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { memo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
@@ -9,7 +9,7 @@ import { Button, Card, ChoiceRow, Section, Text } from '../../../ui'
 const MOST_OTHERS = 5
 const SHOWN_AT_FIRST = 8
 
-export function OtherSurveys ({ survey, baselineId, chosenIds, onChange }) {
+export const OtherSurveys = memo(function OtherSurveys ({ survey, baselineId, chosenIds, onChange }) {
   const { t } = useTranslation()
   const [shownCount, setShownCount] = useState(SHOWN_AT_FIRST)
   const others = useSelector(state => selectSurveysOf(state, survey.boreholeId))
@@ -37,4 +37,4 @@ export function OtherSurveys ({ survey, baselineId, chosenIds, onChange }) {
       {others.length > shownCount && <Button kind="quiet" label={t('compare.older')} onPress={() => setShownCount(shownCount * 3)} />}
     </Section>
   )
-}
+})

@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { depthCount } from '../../../survey'
@@ -7,7 +8,7 @@ import { describeDepths, describeGeometry } from '../../components/wording'
 import { useUnits } from '../../hooks/useUnits'
 
 /** What one picked file holds, or why it is refused. */
-export function FileLine ({ line: { name, contents, refusal, replacesId, isAdded } }) {
+export const FileLine = memo(function FileLine ({ line: { name, contents, refusal, replacesId, isAdded } }) {
   const { t } = useTranslation()
   const state = refusal ? 'refused' : isAdded ? 'added' : 'ready'
 
@@ -22,7 +23,7 @@ export function FileLine ({ line: { name, contents, refusal, replacesId, isAdded
       {refusal && <Text variant="bodyMedium" tone="poor">{t(`formats.${refusal.code}`, refusal.details)}</Text>}
     </Card>
   )
-}
+})
 
 function Contents ({ contents: { siteName, boreholeCode, survey, depthsLeftOut, warnings } }) {
   const { t } = useTranslation()

@@ -1,5 +1,5 @@
-import { useMemo } from 'react'
-import { View } from 'react-native'
+import { memo, useMemo } from 'react'
+import { Text as NativeText, View } from 'react-native'
 import { TouchableRipple } from 'react-native-paper'
 import { FlashList } from '@shopify/flash-list'
 import { useTranslation } from 'react-i18next'
@@ -7,14 +7,21 @@ import { useTranslation } from 'react-i18next'
 import { useStyles } from '../../../styles'
 import { AXES, combinedTilt, isSkip, worstQuality } from '../../../survey'
 import { formatSigned } from '../../../tools/numbers'
-import { Badge, Row, Stack, Text, TextGrowthLimit } from '../../../ui'
+import { Badge, Row, Text, TextGrowthLimit } from '../../../ui'
 import { QualityBadge } from '../../components/badges'
 import { FOLLOW_TOP } from '../../components/RecordList'
 import { useUnits } from '../../hooks/useUnits'
 
 const COLUMNS = ['first', 'second', 'checksum', 'combined']
 const TILT_FIELDS = { a: 'tiltADeg', b: 'tiltBDeg' }
+const MAX_FONT_SCALE = 1.15
 const HEADINGS = { index: 'headings' }
+
+// Each row mounted off screen delays the first paint.
+const DRAW_DISTANCE = 120
+
+// One batch fills a phone's screen. FlashList's default batch of 2 rows needs a layout pass for each pair.
+const LIST_OVERRIDES = { initialDrawBatchSize: 9 }
 
 /** One block a depth, from the top down: a line for each axis, so that every column fits a phone. */
 export function ReadingsTable ({ rows, checksums, header, onOpen }) {
@@ -26,11 +33,13 @@ export function ReadingsTable ({ rows, checksums, header, onOpen }) {
       data={items}
       keyExtractor={item => String(item.index)}
       getItemType={item => item === HEADINGS ? 'headings' : 'depth'}
+      drawDistance={DRAW_DISTANCE}
+      overrideProps={LIST_OVERRIDES}
       stickyHeaderIndices={[0]}
       ListHeaderComponent={header}
       maintainVisibleContentPosition={FOLLOW_TOP}
       renderItem={({ item }) => (
-        <TextGrowthLimit value={1.15}>
+        <TextGrowthLimit value={MAX_FONT_SCALE}>
           {item === HEADINGS
             ? <Headings isEmpty={items.length === 1} />
             : <DepthBlock row={item} checksum={checksumAt.get(item.index)} onOpen={onOpen} />}
@@ -49,13 +58,13 @@ function Headings ({ isEmpty }) {
     <Row gap={0} style={styles.headings}>
       <Text variant="labelMedium" tone="muted" style={styles.axis}>(°)</Text>
       {COLUMNS.map(column => (
-        <Text key={column} variant="labelMedium" tone="muted" style={styles.cell}>{t(`review.columns.${column}`)}</Text>
+        <Text key={column} variant="labelMedium" tone="muted" style={styles.heading}>{t(`review.columns.${column}`)}</Text>
       ))}
     </Row>
   )
 }
 
-function DepthBlock ({ row, checksum, onOpen }) {
+const DepthBlock = memo(function DepthBlock ({ row, checksum, onOpen }) {
   const { t } = useTranslation()
   const units = useUnits()
   const styles = useStyles(buildStyles)
@@ -63,49 +72,55 @@ function DepthBlock ({ row, checksum, onOpen }) {
   const entries = [row[0], row[180]]
   const skip = entries.find(isSkip)
   const hasReading = entries.some(entry => entry && !isSkip(entry))
-  const combined = checksum && combinedTilt(row)
-  const valuesOn = axis => [...entries.map(entry => entry?.[TILT_FIELDS[axis]]), checksum?.[axis], combined?.[axis]]
 
   return (
     <TouchableRipple role="button" onPress={() => onOpen(row)} style={styles.block}>
-      <Stack gap={0.25}>
-        <Row gap={0.5}>
-          <Stack fill><Text variant="titleSmall">{units.length(row.depthM)}</Text></Stack>
+      <>
+        <View style={styles.summary}>
+          <Text variant="titleSmall" style={styles.depth}>{units.length(row.depthM)}</Text>
           {entries.some(entry => entry?.manual) && <Badge label={t('reading.manual')} />}
           {checksum?.outlying.length > 0 && <Badge tone="fair" icon="alert" label="3σ" />}
           {skip ? <Badge label={t('reading.skipped')} /> : <QualityBadge quality={worstQuality(entries)} />}
-        </Row>
-        {hasReading && AXES.map(axis => (
-          <View key={axis} style={styles.line}>
-            <Text variant="labelMedium" tone="muted" style={styles.axis}>{axis.toUpperCase()}</Text>
-            {valuesOn(axis).map((value, column) => (
-              <Text
-                key={COLUMNS[column]}
-                variant="bodyMedium"
-                tone={COLUMNS[column] === 'checksum' && checksum?.outlying.includes(axis) ? 'fair' : 'normal'}
-                style={styles.cell}
-              >
-                {value === undefined ? '—' : formatSigned(value, 4)}
-              </Text>
-            ))}
-          </View>
-        ))}
+        </View>
+        {hasReading && AXES.map(axis => <AxisLine key={axis} axis={axis} row={row} checksum={checksum} />)}
         {Boolean(skip?.skipReason) && <Text variant="bodyMedium" tone="muted">{skip.skipReason}</Text>}
-      </Stack>
+      </>
     </TouchableRipple>
+  )
+})
+
+// The cells are most of the screen's elements, so they use React Native's Text directly.
+function AxisLine ({ axis, row, checksum }) {
+  const styles = useStyles(buildStyles)
+  const renderCell = (text, style) => <NativeText maxFontSizeMultiplier={MAX_FONT_SCALE} style={style}>{text}</NativeText>
+  const renderAngle = (degrees, style = styles.angle) => renderCell(degrees === undefined ? '—' : formatSigned(degrees, 4), style)
+
+  return (
+    <View style={styles.line}>
+      {renderCell(axis.toUpperCase(), styles.axis)}
+      {renderAngle(row[0]?.[TILT_FIELDS[axis]])}
+      {renderAngle(row[180]?.[TILT_FIELDS[axis]])}
+      {renderAngle(checksum?.[axis], checksum?.outlying.includes(axis) ? [styles.angle, styles.outlier] : styles.angle)}
+      {renderAngle(checksum && combinedTilt(row)[axis])}
+    </View>
   )
 }
 
-const buildStyles = ({ colors, space }) => ({
+const buildStyles = ({ colors, fonts, space, tones }) => ({
   headings: { paddingHorizontal: space * 2, paddingVertical: space, backgroundColor: colors.surfaceVariant },
   block: {
+    gap: space / 4,
     paddingHorizontal: space * 2,
     paddingVertical: space,
     backgroundColor: colors.surface,
     borderBottomWidth: 1,
     borderColor: colors.outlineVariant
   },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: space / 2 },
+  depth: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center' },
-  axis: { width: space * 2.5 },
-  cell: { flex: 1, textAlign: 'right' }
+  axis: { ...fonts.labelMedium, color: colors.onSurfaceVariant, width: space * 2.5 },
+  heading: { flex: 1, textAlign: 'right' },
+  angle: { ...fonts.bodyMedium, color: colors.onSurface, flex: 1, textAlign: 'right' },
+  outlier: { color: tones.fair.ink }
 })

@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { View } from 'react-native'
 import { useTranslation } from 'react-i18next'
 
@@ -11,7 +12,7 @@ import { useUnits } from '../../hooks/useUnits'
 const HALF_SPAN_M = 0.25
 const MARKER_SIZE = 16
 
-export function DepthGauge ({ targetM, survey: { depthSource, depthReference, bottomDepthM } }) {
+export const DepthGauge = memo(function DepthGauge ({ targetM, survey: { depthSource, depthReference, bottomDepthM } }) {
   const { t } = useTranslation()
   const units = useUnits()
   const { isTablet } = useTheme()
@@ -56,7 +57,7 @@ export function DepthGauge ({ targetM, survey: { depthSource, depthReference, bo
       </Row>
     </Stack>
   )
-}
+})
 
 const buildStyles = ({ colors, space }) => ({
   gauge: { flex: 1, height: space * 3, justifyContent: 'center' },

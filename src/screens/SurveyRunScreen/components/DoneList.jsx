@@ -11,6 +11,9 @@ import { QualityBadge } from '../../components/badges'
 import { FOLLOW_TOP } from '../../components/RecordList'
 import { useUnits } from '../../hooks/useUnits'
 
+// Every mounted row moves when a reading is added, so only about two are kept off screen.
+const DRAW_DISTANCE = 100
+
 /** The depths done in this pass, newest first, and then those of the other pass. */
 export const DoneList = memo(function DoneList ({ rows, pass, onAsk }) {
   const { t } = useTranslation()
@@ -27,6 +30,7 @@ export const DoneList = memo(function DoneList ({ rows, pass, onAsk }) {
       data={items}
       keyExtractor={item => item.heading ?? `${item.pass}:${item.depthM}`}
       getItemType={item => item.heading ? 'heading' : 'entry'}
+      drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={FOLLOW_TOP}
       renderItem={({ item }) => item.heading
         ? <Text variant="labelMedium" tone="info" style={styles.heading}>{item.heading}</Text>

@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { View } from 'react-native'
 import { useTranslation } from 'react-i18next'
 import Svg, { Polyline } from 'react-native-svg'
@@ -12,7 +13,7 @@ const TRACE_WIDTH = 320
 const TRACE_MS = 4000
 
 /** The last few seconds of both axes around their present values. */
-export function TiltTrace () {
+export const TiltTrace = memo(function TiltTrace () {
   const { colors, isShort, isTablet, series } = useTheme()
   const samples = useLive('recentSamples')
   const height = isShort ? 28 : isTablet ? 96 : 48
@@ -35,9 +36,9 @@ export function TiltTrace () {
       )}
     </View>
   )
-}
+})
 
-export function StabilityBar ({ obstacle }) {
+export const StabilityBar = memo(function StabilityBar ({ obstacle }) {
   const { t } = useTranslation()
   const styles = useStyles(buildStyles)
   const stability = useLive('gauges', gauges => gauges.stability)
@@ -50,7 +51,7 @@ export function StabilityBar ({ obstacle }) {
       <Text variant="titleSmall" tone={tone} style={styles.word}>{t(`run.signal.${state}`)}</Text>
     </Row>
   )
-}
+})
 
 const buildStyles = ({ space }) => ({
   bar: { flex: 1, height: space * 1.5 },
