@@ -57,7 +57,8 @@ function WeightingNote ({ form }) {
   return differ && <Notice text={t('boreholeForm.weighting', { interval: units.length(intervalM) })} />
 }
 
-const buildStyles = () => ({
+const buildStyles = ({ space }) => ({
   pair: { alignItems: 'flex-start' },
-  half: { flexGrow: 1, flexBasis: 140 }
+  // `space` grows with the font scale, so with large text each field gets its own line.
+  half: { flexGrow: 1, flexBasis: space * 19 }
 })

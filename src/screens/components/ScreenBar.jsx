@@ -7,6 +7,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useStyles, useTheme } from '../../styles'
 import { IconButton, Row, Stack, Text } from '../../ui'
 
+const TITLE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 }
+
 /** A screen's top bar. `status` is an element shown before `actions`, which are `{ icon, label, onPress }`. */
 export const ScreenBar = memo(function ScreenBar ({ title, subtitle, isHome, status, actions = [] }) {
   const { t } = useTranslation()
@@ -20,8 +22,8 @@ export const ScreenBar = memo(function ScreenBar ({ title, subtitle, isHome, sta
       <Row gap={0} style={styles.content}>
         {!isHome && <IconButton icon="arrow-left" label={t('common.back')} color={colors.onBar} onPress={navigation.goBack} />}
         <Stack fill gap={0} style={isHome ? styles.homeTitles : styles.titles}>
-          <Text variant="titleLarge" role="heading" numberOfLines={1} style={styles.title}>{title}</Text>
-          {subtitle && <Text variant="bodySmall" numberOfLines={1} style={styles.subtitle}>{subtitle}</Text>}
+          <Text variant="titleLarge" role="heading" {...TITLE_PROPS} style={styles.title}>{title}</Text>
+          {subtitle && <Text variant="bodySmall" {...TITLE_PROPS} style={styles.subtitle}>{subtitle}</Text>}
         </Stack>
         {status}
         {actions.map(action => <IconButton key={action.label} {...action} color={colors.onBar} />)}

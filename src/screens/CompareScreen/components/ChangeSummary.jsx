@@ -32,7 +32,7 @@ export function ChangeSummary ({ survey, baselineId, change, measure, axis }) {
   return (
     <Stack gap={0}>
       <Text variant="bodyMedium" tone="muted">{t(`compare.largest.${measure}`, { axis: axis.toUpperCase() })}</Text>
-      <Text variant="headlineMedium">
+      <Text variant="headlineMedium" maxFontSizeMultiplier={1.2}>
         {t('compare.amountAt', { amount: units.displacement(largest[measure][axis]), depth: units.length(largest.depthM) })}
       </Text>
     </Stack>

@@ -6,6 +6,8 @@ import { KINDS } from '../../../instrument'
 import { selectLink } from '../../../store/link'
 import { Button, Row, Stack, Text } from '../../../ui'
 
+const STATUS_TONES = { connected: 'normal', lost: 'poor' }
+
 export function InstrumentBar () {
   const { t } = useTranslation()
   const navigation = useNavigation()
@@ -17,7 +19,7 @@ export function InstrumentBar () {
         {KINDS.map(kind => {
           const { status, info } = link[kind]
           return (
-            <Text key={kind} variant="bodyMedium" tone={{ connected: 'normal', lost: 'poor' }[status] ?? 'muted'}>
+            <Text key={kind} variant="bodyMedium" tone={STATUS_TONES[status] ?? 'muted'} maxFontSizeMultiplier={1.2}>
               {t(`kind.${kind}`)}: {status === 'connected' ? info.serial : t(`linkStatus.${status}`)}
             </Text>
           )

@@ -58,7 +58,9 @@ function Headings ({ isEmpty }) {
     <Row gap={0} style={styles.headings}>
       <Text variant="labelMedium" tone="muted" style={styles.axis}>(°)</Text>
       {COLUMNS.map(column => (
-        <Text key={column} variant="labelMedium" tone="muted" style={styles.heading}>{t(`review.columns.${column}`)}</Text>
+        <Text key={column} variant="labelMedium" tone="muted" maxFontSizeMultiplier={1} style={styles.heading}>
+          {t(`review.columns.${column}`)}
+        </Text>
       ))}
     </Row>
   )

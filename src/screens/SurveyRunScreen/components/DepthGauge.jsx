@@ -24,7 +24,7 @@ export const DepthGauge = memo(function DepthGauge ({ targetM, survey: { depthSo
   const figure = (label, text, tone) => (
     <Stack fill gap={0}>
       <Text variant="labelSmall" tone="muted" numberOfLines={1}>{label}</Text>
-      <Text variant={variant} tone={tone} numberOfLines={1} adjustsFontSizeToFit>{text}</Text>
+      <Text variant={variant} tone={tone} numberOfLines={1} maxFontSizeMultiplier={1} adjustsFontSizeToFit>{text}</Text>
     </Stack>
   )
   const target = figure(t('run.target'), units.length(targetM))

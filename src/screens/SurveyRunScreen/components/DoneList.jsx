@@ -50,7 +50,7 @@ const DoneRow = memo(function DoneRow ({ entry, onAsk }) {
       <Row style={styles.row}>
         <Text variant="titleSmall" style={styles.depth}>{units.length(entry.depthM)}</Text>
         <Stack fill gap={0}>
-          <Text variant="bodyMedium" numberOfLines={1}>
+          <Text variant="bodyMedium" numberOfLines={2}>
             {isReading(entry) ? `${formatAngle(entry.tiltADeg)}  ${formatAngle(entry.tiltBDeg)}` : entry.skipReason}
           </Text>
           {marks.length > 0 && <Text variant="labelSmall" tone="muted">{marks.join(' · ')}</Text>}

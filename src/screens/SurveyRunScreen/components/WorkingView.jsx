@@ -23,7 +23,7 @@ export function WorkingView ({ run, record: { survey, rows }, controls }) {
   const doneCount = rows.filter(row => row[pass]).length
   const list = <DoneList rows={rows} pass={pass} onAsk={controls.ask} />
   // A small phone has room for a warning or for the live signal, and with a reading on offer the warning matters more.
-  const showsSignal = !(isShort && candidate?.warning)
+  const showsSignal = isTablet || !isShort || !candidate?.warning
 
   return (
     <View style={styles.columns}>
