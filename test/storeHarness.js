@@ -6,7 +6,7 @@ import { saveSite } from '../src/store/sites'
 import { addSurvey, selectSurveyRecord, selectSurveysOf } from '../src/store/surveys'
 import { FakeStorage } from './fakeStorage'
 
-export const BOREHOLE_FIELDS = { code: 'BH-1', topDepthM: 0, bottomDepthM: 2, intervalM: 0.5, wheelbaseM: 0.5, a0AzimuthDeg: 0, notes: '' }
+const BOREHOLE_FIELDS = { code: 'BH-1', topDepthM: 0, bottomDepthM: 2, intervalM: 0.5, wheelbaseM: 0.5, a0AzimuthDeg: 0, notes: '' }
 
 /** Resolves once the store's background work, which uses only promises, has finished. */
 export function flushPromises () {

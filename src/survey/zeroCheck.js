@@ -4,8 +4,8 @@ import { ANGLE_DECIMALS } from './model'
 import { combinedTilt } from './profiles'
 
 /** 2 mm over a 0.5 m wheelbase. */
-export const ZERO_FAIL_DEG = 0.229
-export const ZERO_SHIFT_DEG = 0.057
+const ZERO_FAIL_DEG = 0.229
+const ZERO_SHIFT_DEG = 0.057
 const SAME_TILT_DEG = 0.02
 
 /**

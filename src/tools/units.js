@@ -1,6 +1,6 @@
 import { roundTo } from './numbers'
 
-export const METRES_PER_FOOT = 0.3048
+const METRES_PER_FOOT = 0.3048
 const MILLIMETRES_PER_INCH = 25.4
 
 /** `units` is the setting of that name, 'm' or 'ft'. */
