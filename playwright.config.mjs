@@ -2,8 +2,7 @@ import { defineConfig } from '@playwright/test'
 
 import { getChromiumOptions } from './e2e/support/chromium.mjs'
 
-const PREVIEW_PORT = 4179
-const DEV_SERVER_PORT = 5179
+const PORT = 4179
 const VITE_OPTIONS = '--config dev/vite.config.mjs --logLevel warn'
 const ALL_SCREENS_SPEC = 'accessibility.spec.js'
 
@@ -22,17 +21,18 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: getChromiumOptions()
   },
-  // A production build is faster. The spec that visits every screen uses the dev server, where React logs its warnings.
+  // A production build is faster. The spec that visits every screen uses a development build, where React logs its warnings.
   projects: [
-    { name: 'production', testIgnore: ALL_SCREENS_SPEC, use: { baseURL: `http://localhost:${PREVIEW_PORT}` } },
-    { name: 'development', testMatch: ALL_SCREENS_SPEC, use: { baseURL: `http://localhost:${DEV_SERVER_PORT}` } }
+    { name: 'production', testIgnore: ALL_SCREENS_SPEC, use: { baseURL: `http://localhost:${PORT}/production/` } },
+    { name: 'development', testMatch: ALL_SCREENS_SPEC, use: { baseURL: `http://localhost:${PORT}/development/` } }
   ],
-  webServer: [
-    {
-      command: `npx vite build ${VITE_OPTIONS} && npx vite preview ${VITE_OPTIONS} --port ${PREVIEW_PORT} --strictPort`,
-      port: PREVIEW_PORT,
-      timeout: 180_000
-    },
-    { command: `npm run dev -- --port ${DEV_SERVER_PORT} --strictPort`, port: DEV_SERVER_PORT }
-  ]
+  webServer: {
+    command: [
+      `npx vite build ${VITE_OPTIONS} --mode production`,
+      `npx vite build ${VITE_OPTIONS} --mode development`,
+      `npx vite preview ${VITE_OPTIONS} --outDir ../build/web --port ${PORT} --strictPort`
+    ].join(' && '),
+    port: PORT,
+    timeout: 180_000
+  }
 })

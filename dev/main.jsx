@@ -10,6 +10,7 @@ import { workTheCable } from './simulator/technician'
 import { createBrowserServices } from './standIns'
 
 const VISITED = 'keyway-visited'
+const RIG_STATE_KEY = 'keyway-rig'
 
 const options = Object.fromEntries(new URLSearchParams(location.search))
 const storage = createAsyncStorage('keyway')
@@ -18,6 +19,12 @@ const { services, activity } = createBrowserServices(simulator, storage)
 const store = createAppStore(services)
 workTheCable(simulator, store)
 
+// A reload restarts the app, not the instruments.
+Object.assign(simulator.rig, JSON.parse(localStorage.getItem(RIG_STATE_KEY)))
+addEventListener('pagehide', () => {
+  localStorage.setItem(RIG_STATE_KEY, JSON.stringify(simulator.rig, ['depthM', 'goalM', 'turnDeg', 'encoderErrorM']))
+})
+
 const isFirstVisit = !localStorage.getItem(VISITED)
 localStorage.setItem(VISITED, 'yes')
 if (isFirstVisit && !('fresh' in options)) await addSampleData(store)
@@ -25,6 +32,7 @@ if (isFirstVisit && !('fresh' in options)) await addSampleData(store)
 async function reinstall (search) {
   await storage.clear()
   localStorage.removeItem(VISITED)
+  simulator.rig.encoderErrorM = 0
   location.assign(location.pathname + search)
 }
 

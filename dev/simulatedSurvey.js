@@ -49,6 +49,7 @@ export function simulatedSurvey (borehole, startedAt, growth = 1) {
     exportedAt: nextTimestamp(),
     operator: '',
     notes: '',
+    warningKinds: [],
     ...{ topDepthM, bottomDepthM, intervalM, wheelbaseM, a0AzimuthDeg },
     ...DEFAULT_THRESHOLDS,
     probeSerial: PROBE.serial,

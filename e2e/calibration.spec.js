@@ -96,6 +96,13 @@ test.describe('the zero check', () => {
     await expect(app.getAlert('Probe not turned?')).toBeVisible()
   })
 
+  test('leaves its result on the probe\'s card', async ({ app }) => {
+    await app.setSimulator('Probe’s bias', 'After a fall')
+    await takeZeroCheck(app)
+    await app.tapButtons('Done')
+    await expect(app.getText('Zero check: Fail, 7 Jan 2027')).toBeVisible()
+  })
+
   test('keeps its history across a restart', async ({ app, page }) => {
     await takeZeroCheck(app)
     await page.reload()

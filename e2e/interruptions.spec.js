@@ -83,3 +83,26 @@ test('a depth jump across a reel reconnect is corrected by a depth reference', a
   await expect(app.getText('REEL · reference +1.50 m')).toBeVisible()
   await expect(app.getButton('Read')).toBeEnabled()
 })
+
+test('a reel that restarted while the run was closed is noticed on Resume', async ({ app }) => {
+  await app.tapButtons('Back', 'Leave')
+  await app.tapSimulatorButton('Power-cycle the reel')
+  await app.advanceTime(2000)
+  await app.tapButtons('Resume')
+  await expect(app.getAlert('The reel’s depth jumped')).toBeVisible()
+})
+
+test('a probe that reconnects as expired flags the survey at its next reading', async ({ app }) => {
+  await app.setSimulator('Probe’s dates', 'Ran out yesterday')
+  await app.acceptReadings(1)
+  await app.tapButtons('Back', 'Leave')
+  await expect(app.getSurveyRows()).toContainText('Calibration expired')
+})
+
+test('the Skip dialog keeps its reason when the save fails', async ({ app }) => {
+  await app.setSimulator('Storage', 'Full')
+  await app.tapButtons('Survey options', 'Skip this depth')
+  await app.fillFields({ Reason: 'Silted up' })
+  await app.tapButtons('Skip', 'OK')
+  await expect(app.getControl('textbox', 'Reason')).toHaveValue('Silted up')
+})

@@ -58,3 +58,15 @@ test('an unusual checksum is named, and the depth is re-taken', async ({ app }) 
   await app.takeReading()
   await expect(app.getCandidate()).toContainText(/°\s+usual/)
 })
+
+test('a warning that the user went on with is in the CSV of the completed survey', async ({ app }) => {
+  await startSampleSurvey(app, 'BH-03')
+  await app.recordFirstPassHandsFree()
+  await app.setSimulator('Mistake', 'Forget to turn')
+  await app.tapButtons('Start 180° pass', 'Accept')
+  await app.advanceUntilVisible(app.getHeading('Review'))
+
+  await app.tapButtons('Complete', 'Complete')
+  await expect(app.getText(/^This survey was completed with an unresolved warning/)).toBeVisible()
+  expect((await app.downloadExport()).text).toContain('warnings,not-turned')
+})

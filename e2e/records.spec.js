@@ -77,3 +77,24 @@ test('the notes of a complete survey can be edited', async ({ app }) => {
   await app.chooseOption('Details')
   await expect(app.getText('Cap replaced')).toBeVisible()
 })
+
+test('a confirmation ignores a tap that comes as it opens', async ({ app, page }) => {
+  await app.openApp('')
+  await app.tapButtons('Actions for Quarry Road Slope')
+  await page.clock.pauseAt('2027-01-07T09:30:00+01:00')
+  await app.tapButtons('Delete')
+  await app.getControl('dialog', 'Delete Quarry Road Slope?').getByRole('button', { name: 'Delete' }).click({ force: true })
+  await page.clock.resume()
+
+  await app.tapButtons('Cancel')
+  await expect(app.getButton(/^Quarry Road Slope/)).toBeVisible()
+})
+
+test('replacing the baseline asks first', async ({ app }) => {
+  await app.openApp('')
+  await app.openSampleBorehole('BH-03')
+  await app.tapButtons(/^Actions for 24 Dec 2026/, 'Set as baseline')
+  await expect(app.getHeading('Replace the baseline?')).toBeVisible()
+  await app.tapButtons('Set as baseline')
+  await expect(app.getButton(/^24 Dec 2026/)).toContainText('Baseline')
+})

@@ -11,11 +11,11 @@ import { Provider, useDispatch, useSelector } from 'react-redux'
 
 import { i18n } from './i18n'
 import { CrashScreen, OpeningScreen, SaveErrorDialog, SCREENS, ServicesContext } from './screens'
-import { selectApp } from './store/app'
+import { foregroundChanged, selectApp } from './store/app'
 import { noteForeground } from './store/link'
 import { openRecords } from './store/records'
 import { navigationThemeFor, useDeviceTheme } from './styles'
-import { Icon } from './ui'
+import { DialogUnderlay, Icon } from './ui'
 
 const Stack = createNativeStackNavigator()
 const PAPER_SETTINGS = { icon: props => <Icon {...props} /> }
@@ -43,6 +43,8 @@ function ThemedApp () {
 
   useEffect(() => {
     dispatch(openRecords())
+    // On Android the store outlives a recreated Activity, whose 'active' event can come before this subscription.
+    dispatch(foregroundChanged(AppState.currentState !== 'background'))
     const subscription = AppState.addEventListener('change', state => dispatch(noteForeground(state === 'active')))
     return () => subscription.remove()
   }, [dispatch])
@@ -51,8 +53,10 @@ function ThemedApp () {
     <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
       <StatusBar barStyle="light-content" />
       <ErrorBoundary FallbackComponent={CrashScreen}>
-        {isOpen ? <Navigation theme={theme} /> : <OpeningScreen />}
-        <SaveErrorDialog />
+        <DialogUnderlay>
+          {isOpen ? <Navigation theme={theme} /> : <OpeningScreen />}
+          <SaveErrorDialog />
+        </DialogUnderlay>
       </ErrorBoundary>
     </PaperProvider>
   )

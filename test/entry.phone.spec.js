@@ -42,6 +42,7 @@ async function recordSurvey () {
   await app.pressControl('Hands-free', 'radio')
   await recordPassHandsFree(0)
   await recordPassHandsFree(180)
+  await app.advanceTime(1000)
 }
 
 beforeEach(() => {
@@ -92,7 +93,7 @@ describe('the phone entry point', () => {
     app.simulator.rig.turnTo(180)
     await pressButtons('Read')
     await app.advanceTime(7000)
-    expect(app.hasText('The probe’s bias is small. It is fit to use.')).toBe(true)
+    expect(app.hasText('The probe’s bias is within limits.')).toBe(true)
   })
 
   it('opens Import', async () => {

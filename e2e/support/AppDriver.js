@@ -15,7 +15,7 @@ export class AppDriver {
 
   /** `query` holds the dev entry point's address options. */
   async openApp (query = 'fresh') {
-    await this.page.goto(`/?${query}`)
+    await this.page.goto(`./?${query}`)
     await expect(this.getHeading('Keyway')).toBeVisible()
   }
 

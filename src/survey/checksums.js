@@ -6,6 +6,9 @@ export const AXES = ['a', 'b']
 /** 1 mm over a 0.5 m wheelbase. */
 export const CHECKSUM_LIMIT_DEG = 0.115
 
+/** 2 mm over a 0.5 m wheelbase. */
+export const HIGH_CHECKSUM_DEG = 0.229
+
 /** @returns {import('./profiles').AxisPair} Degrees. The row needs both passes. */
 export function checksumOf (row) {
   return { a: row[0].tiltADeg + row[180].tiltADeg, b: row[0].tiltBDeg + row[180].tiltBDeg }

@@ -27,8 +27,9 @@ import { depthAt, depthCount, indexOfDepth } from './depths'
  * @property {boolean} recordAnyway
  * @property {'reel'|'marks'} depthSource
  * @property {{ markDepthM: number, offsetM: number }|null} depthReference `offsetM` is added to the reel's depth.
+ * @property {string[]} warningKinds The MISTAKE_KINDS that were warned of and whose readings have not been replaced.
  * @property {boolean} [changedSinceExport] Readings were taken after the last export.
- * @property {object} [runMemory] What an unfinished run must still know after a restart.
+ * @property {import('./run/memory').RunMemory} [runMemory]
  *
  * @typedef {'good'|'fair'|'poor'} Quality
  *
@@ -55,6 +56,7 @@ import { depthAt, depthCount, indexOfDepth } from './depths'
 
 export const PASSES = [0, 180]
 export const DEFAULT_THRESHOLDS = { goodStdDeg: 0.002, fairStdDeg: 0.01 }
+export const MISTAKE_KINDS = ['not-turned', 'wrong-groove', 'missed-mark']
 export const QUALITY_LEVELS = { good: 3, fair: 2, poor: 1 }
 
 /** Angles and σ are kept to a millionth of a degree, so that a file can hold them exactly. */

@@ -1,10 +1,8 @@
 import { roundTo } from '../tools/numbers'
-import { AXES, CHECKSUM_LIMIT_DEG, checksumOf } from './checksums'
+import { AXES, CHECKSUM_LIMIT_DEG, checksumOf, HIGH_CHECKSUM_DEG } from './checksums'
 import { ANGLE_DECIMALS } from './model'
 import { combinedTilt } from './profiles'
 
-/** 2 mm over a 0.5 m wheelbase. */
-const ZERO_FAIL_DEG = 0.229
 const ZERO_SHIFT_DEG = 0.057
 const SAME_TILT_DEG = 0.02
 
@@ -33,7 +31,7 @@ export function judgeZeroCheck (readings, history, takenAt) {
     AXES.some(axis => roundTo(Math.abs(checksum[axis] - from[axis]), ANGLE_DECIMALS) > limit)
 
   const check = { takenAt, checksum, noise, reason: null }
-  if (isBeyond(ZERO_FAIL_DEG)) return { ...check, result: 'fail' }
+  if (isBeyond(HIGH_CHECKSUM_DEG)) return { ...check, result: 'fail' }
   if (isBeyond(CHECKSUM_LIMIT_DEG)) return { ...check, result: 'watch', reason: 'high' }
   if (earlier && isBeyond(ZERO_SHIFT_DEG, earlier.checksum)) return { ...check, result: 'watch', reason: 'shifted' }
   return { ...check, result: 'pass' }

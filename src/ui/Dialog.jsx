@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next'
 
 import { useStyles } from '../styles'
 import { Button } from './Button'
+import { useDialogUnderlay } from './DialogUnderlay'
 import { Row } from './Layout'
 import { ListRow } from './ListRow'
+import { TapGuard } from './TapGuard'
 import { Text } from './Text'
 
 /**
@@ -15,6 +17,7 @@ import { Text } from './Text'
 export function Dialog ({ title, text, children, action, closeLabel, onClose, flush }) {
   const { t } = useTranslation()
   const styles = useStyles(buildStyles)
+  useDialogUnderlay()
   return (
     <Portal>
       <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
@@ -26,10 +29,12 @@ export function Dialog ({ title, text, children, action, closeLabel, onClose, fl
                 {text && <Text style={styles.inset}>{text}</Text>}
                 {children && <View style={!flush && [styles.inset, styles.body]}>{children}</View>}
               </ScrollView>
-              <Row wrap style={[styles.inset, styles.buttons]}>
-                <Button kind="quiet" label={closeLabel ?? t('common.cancel')} onPress={onClose} />
-                {action && <Button {...action} />}
-              </Row>
+              <TapGuard>
+                <Row wrap style={[styles.inset, styles.buttons]}>
+                  <Button kind="quiet" label={closeLabel ?? t('common.cancel')} onPress={onClose} />
+                  {action && <Button {...action} />}
+                </Row>
+              </TapGuard>
             </View>
           </Modal>
         </View>

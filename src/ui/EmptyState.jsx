@@ -13,8 +13,8 @@ export function EmptyState ({ icon, title, text, detail, action }) {
       <Icon name={icon} size={56} tone="info" />
       <Text variant="headlineSmall" style={styles.words}>{title}</Text>
       <Text tone="muted" style={styles.words}>{text}</Text>
-      {Boolean(detail) && <Text variant="bodySmall" tone="muted" style={styles.words}>{detail}</Text>}
       {action && <Button {...action} style={styles.action} />}
+      {Boolean(detail) && <Text variant="bodySmall" tone="muted" style={styles.words}>{detail}</Text>}
     </ScrollView>
   )
 }
@@ -22,5 +22,5 @@ export function EmptyState ({ icon, title, text, detail, action }) {
 const buildStyles = ({ space }) => ({
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space, padding: space * 4 },
   words: { textAlign: 'center', maxWidth: 420 },
-  action: { marginTop: space * 1.5 }
+  action: { marginVertical: space * 1.5 }
 })

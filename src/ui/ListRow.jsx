@@ -1,3 +1,4 @@
+import { startTransition, useOptimistic } from 'react'
 import { View } from 'react-native'
 import { Switch, TouchableRipple } from 'react-native-paper'
 
@@ -38,8 +39,18 @@ export function ListRow ({ icon, iconTone, title, description, children, aside, 
 export function SwitchRow ({ value, onChange, ...row }) {
   const { colors } = useTheme()
   const styles = useStyles(buildStyles)
-  const control = <Switch aria-label={row.title} value={value} onValueChange={onChange} color={colors.primary} style={styles.switch} />
-  return <ListRow {...row} role="none" accessible={false} tabIndex={-1} onPress={() => onChange(!value)} control={control} />
+  // A native Switch snaps back unless its value changes at once, and `onChange` resolves only after the save.
+  const [shownValue, setShownValue] = useOptimistic(value)
+
+  const toggleValue = () => startTransition(async () => {
+    setShownValue(!shownValue)
+    await onChange(!shownValue)
+  })
+
+  const control = (
+    <Switch accessibilityLabel={row.title} value={shownValue} onValueChange={toggleValue} color={colors.primary} style={styles.switch} />
+  )
+  return <ListRow {...row} role="none" accessible={false} tabIndex={-1} onPress={toggleValue} control={control} />
 }
 
 const CHOICE_ICONS = { checkbox: ['checkbox-blank-outline', 'checkbox-marked'], radio: ['radiobox-blank', 'radiobox-marked'] }
@@ -55,5 +66,5 @@ const buildStyles = ({ space, touchSize }) => ({
   main: { flex: 1 },
   content: { minHeight: touchSize + space, paddingHorizontal: space * 2, paddingVertical: space * 1.25 },
   besideControl: { paddingRight: 0 },
-  switch: { marginHorizontal: space * 2 }
+  switch: { alignSelf: 'center', marginHorizontal: space * 2 }
 })

@@ -8,6 +8,7 @@ export function Meter ({ label, value, tone = 'info', style }) {
   const styles = useStyles(buildStyles)
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -3,6 +3,7 @@ import { Button } from './Button'
 import { Icon } from './Icon'
 import { Row, Stack } from './Layout'
 import { Text } from './Text'
+import { useAnnouncement } from './useAnnouncement'
 
 const ICONS = { good: 'check-circle', fair: 'alert', poor: 'alert-octagon', info: 'information', plain: 'information-outline' }
 
@@ -11,6 +12,7 @@ export function Notice ({ tone = 'info', icon = ICONS[tone], title, text, action
   const { tones } = useTheme()
   const styles = useStyles(buildStyles)
   const offered = actions.filter(Boolean)
+  useAnnouncement(isUrgent && [title, text].filter(Boolean).join(' '))
 
   return (
     <Stack role={isUrgent ? 'alert' : undefined} style={[styles.notice, { backgroundColor: tones[tone].ground }]}>

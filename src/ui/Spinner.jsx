@@ -4,5 +4,5 @@ import { useTheme } from '../styles'
 
 export function Spinner ({ label, ...props }) {
   const { colors } = useTheme()
-  return <ActivityIndicator aria-label={label} color={colors.primary} {...props} />
+  return <ActivityIndicator accessibilityLabel={label} color={colors.primary} {...props} />
 }

@@ -3,9 +3,11 @@ import { TextInput } from 'react-native-paper'
 import { useStyles } from '../styles'
 import { Stack } from './Layout'
 import { Text } from './Text'
+import { useAnnouncement } from './useAnnouncement'
 
 export function TextField ({ label, hint, error, style, ...input }) {
   const styles = useStyles(buildStyles)
+  useAnnouncement(error && `${label}: ${error}`)
   return (
     <Stack gap={0.5} style={style}>
       <Text variant="labelLarge" aria-hidden>{label}</Text>

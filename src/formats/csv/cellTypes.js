@@ -67,6 +67,12 @@ export const timestamp = {
   }
 }
 
+/** Distinct values of `itemType`, separated by spaces. */
+export const createListType = itemType => ({
+  write: values => values.map(itemType.write).join(' '),
+  read: cell => [...new Set(cell.text.split(/\s+/).filter(Boolean).map(text => itemType.read({ ...cell, text })))]
+})
+
 /** Null is an empty cell. */
 export const optional = type => ({
   write: value => value == null ? '' : type.write(value),

@@ -5,7 +5,7 @@ import { exported, imported, outcomeOf, RECORDED, refusalOf, sampleText } from '
 import { completeSurvey } from '../../../test/fixtures/surveys/arbitraries'
 
 const CSV = sampleText('recorded.csv')
-const NAMES_ROW = 27
+const NAMES_ROW = 28
 
 const cellsOf = text => Papa.parse(text, { delimiter: ',', newline: '\r\n' }).data
 const surveyIn = ({ siteName, boreholeCode, survey, entries }) => ({ siteName, boreholeCode, survey, entries })
@@ -126,7 +126,7 @@ describe('reading CSV', () => {
     [/^date.*/m, '', { code: 'missingField', field: 'date' }],
     [/^date.*/m, 'date,', { code: 'missingValue', line: 4, field: 'date' }],
     [/^date.*/m, 'date,01/07/2027 09:15', { code: 'badTimestamp', line: 4, value: '01/07/2027 09:15' }],
-    ['2027-01-07T09:19', '2027-02-30T09:19', { code: 'badTimestamp', line: 29, field: 'time_0' }],
+    ['2027-01-07T09:19', '2027-02-30T09:19', { code: 'badTimestamp', line: 30, field: 'time_0' }],
     ['\'2026-09-01', '01/09/2026', { code: 'badDate', field: 'calibration_date' }],
     ['operator,AB', 'operator,AB\r\noperator,CD', { code: 'fieldTwice', line: 11 }],
     ['operator,AB', 'operator,ABCDEFGHIJKLM', { code: 'textTooLong', max: 12 }],
@@ -137,17 +137,17 @@ describe('reading CSV', () => {
     ['top_depth_m,0.5', 'top_depth_m,3', { code: 'unevenDepthRange' }],
     ['a180_deg', 'other', { code: 'missingColumn', field: 'a180_deg' }],
     ['cumulative_a_mm', 'a0_deg', { code: 'fieldTwice', field: 'a0_deg' }],
-    ['0.527128', '0,527128', { code: 'wrongCellCount', line: 30 }],
-    ['0.527128,', '', { code: 'wrongCellCount', line: 30 }],
+    ['0.527128', '0,527128', { code: 'wrongCellCount', line: 31 }],
+    ['0.527128,', '', { code: 'wrongCellCount', line: 31 }],
     ['0.527128', '527128', { code: 'outOfRange', field: 'a180_deg' }],
-    ['1.091551', '1.091.551', { code: 'badNumber', line: 31, value: '1.091.551' }],
-    ['0.527128', '0.572128', { code: 'readingsAltered', line: 30, field: 'checksum_a_deg' }],
+    ['1.091551', '1.091.551', { code: 'badNumber', line: 32, value: '1.091.551' }],
+    ['0.527128', '0.572128', { code: 'readingsAltered', line: 31, field: 'checksum_a_deg' }],
     [/\d\.\d{5,}/g, value => Number(value).toFixed(2), { code: 'readingsAltered' }],
     [',40,', ',40.5,', { code: 'notWholeNumber', field: 'samples_0' }],
     [',good,', ',fine,', { code: 'badChoice', choices: 'good, fair, poor' }],
-    [':00,,2', ':00,Blocked,2', { code: 'readAndSkipped', line: 29, pass: 180 }],
-    [/^1,/m, '1.5,', { code: 'depthTwice', firstLine: 30, line: 31 }],
-    [/^1,/m, '1.1,', { code: 'depthOffGrid', line: 30, depth: 1.1 }],
+    [':00,,2', ':00,Blocked,2', { code: 'readAndSkipped', line: 30, pass: 180 }],
+    [/^1,/m, '1.5,', { code: 'depthTwice', firstLine: 31, line: 32 }],
+    [/^1,/m, '1.1,', { code: 'depthOffGrid', line: 31, depth: 1.1 }],
     [/^2,/m, '2.5,', { code: 'depthOffGrid', depth: 2.5 }]
   ])('refuses %s changed to %j', (from, to, refusal) => {
     expect(refusalOf(CSV.replace(from, to))).toMatchObject(refusal)

@@ -1,8 +1,8 @@
 import { checksumOf } from '../../survey/checksums'
 import { AZIMUTH_RANGE_DEG, DEPTH_RANGE_M, INTERVAL_RANGE_M, MAX_LENGTH, WHEELBASE_RANGE_M } from '../../survey/limits'
-import { PASSES, QUALITY_LEVELS } from '../../survey/model'
+import { MISTAKE_KINDS, PASSES, QUALITY_LEVELS } from '../../survey/model'
 import { combinedTilt } from '../../survey/profiles'
-import { dateOnly, number, oneOf, optional, text, timestamp, wholeNumber, yesOrNo } from './cellTypes'
+import { createListType, dateOnly, number, oneOf, optional, text, timestamp, wholeNumber, yesOrNo } from './cellTypes'
 
 /** @typedef {{ name: string, key: string, type: import('./cellTypes').CellType }} Field `name` is the file's, `key` the app's. */
 
@@ -52,6 +52,7 @@ export const HEADER_FIELDS = [
   field('depth_source', 'depthSource', oneOf(['reel', 'marks'])),
   field('reference_mark_m', 'markDepthM', optional(number(AS_REPORTED))),
   field('reference_offset_m', 'offsetM', optional(number(AS_REPORTED))),
+  field('warnings', 'warningKinds', createListType(oneOf(MISTAKE_KINDS))),
   field('notes', 'notes', text(MAX_LENGTH.notes))
 ]
 

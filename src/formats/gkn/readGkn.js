@@ -12,6 +12,7 @@ const NOT_RECORDED = {
   completedAt: null,
   operator: '',
   notes: '',
+  warningKinds: [],
   goodStdDeg: null,
   fairStdDeg: null,
   reelSerial: '',

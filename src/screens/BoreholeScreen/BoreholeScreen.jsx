@@ -1,7 +1,8 @@
+import { useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useSelector } from 'react-redux'
+import { useDispatch, useSelector } from 'react-redux'
 
-import { selectBorehole } from '../../store/boreholes'
+import { chooseBaseline, selectBorehole } from '../../store/boreholes'
 import { selectSite } from '../../store/sites'
 import { selectSurveysOf } from '../../store/surveys'
 import { hasDepthsToRead } from '../../survey'
@@ -14,16 +15,25 @@ import { describeGeometry } from '../components/wording'
 import { useEnterRun } from '../hooks/useEnterRun'
 import { useHeldRecords } from '../hooks/useHeldRecords'
 import { useUnits } from '../hooks/useUnits'
+import { ReplaceBaselineDialog } from './components/ReplaceBaselineDialog'
 import { SurveyRow } from './components/SurveyRow'
 
 export function BoreholeScreen ({ navigation, route: { params: { boreholeId } } }) {
   const { t } = useTranslation()
+  const dispatch = useDispatch()
   const units = useUnits()
   const enterRun = useEnterRun('navigate')
   const held = useHeldRecords({ boreholeId })
   const borehole = useSelector(state => selectBorehole(state, boreholeId))
   const site = useSelector(state => selectSite(state, borehole.siteId))
   const surveys = useSelector(state => selectSurveysOf(state, boreholeId))
+  const [proposedBaseline, setProposedBaseline] = useState(null)
+
+  const baseline = surveys.find(survey => survey.id === borehole.baselineSurveyId)
+  const requestBaseline = useCallback(
+    survey => borehole.baselineSurveyId ? setProposedBaseline(survey) : dispatch(chooseBaseline(survey)),
+    [dispatch, borehole.baselineSurveyId]
+  )
 
   // Once a later survey has been finished, an abandoned one is resumed from its own menu.
   const latest = surveys.find(survey => survey.status !== 'draft')
@@ -49,7 +59,9 @@ export function BoreholeScreen ({ navigation, route: { params: { boreholeId } } 
       <Text variant="labelLarge">{t('borehole.casing', { geometry, azimuth: borehole.a0AzimuthDeg })}</Text>
     </ListIntro>
   )
-  const renderSurvey = survey => <SurveyRow key={survey.id} survey={survey} isBaseline={survey.id === borehole.baselineSurveyId} />
+  const renderSurvey = survey => (
+    <SurveyRow key={survey.id} survey={survey} isBaseline={survey === baseline} onSetBaseline={requestBaseline} />
+  )
 
   return (
     <Screen title={borehole.code} subtitle={site.name} actions={[edit]} footer={footer}>
@@ -63,6 +75,9 @@ export function BoreholeScreen ({ navigation, route: { params: { boreholeId } } 
           detail={borehole.notes}
           action={{ ...importing, kind: 'outlined' }}
         />
+      )}
+      {proposedBaseline && (
+        <ReplaceBaselineDialog baseline={baseline} replacement={proposedBaseline} onClose={() => setProposedBaseline(null)} />
       )}
     </Screen>
   )

@@ -51,6 +51,9 @@ function Comparison ({ titles, record: { survey } }) {
           actions={[{ label: t('common.retry'), onPress: held.retry }]}
         />
       )}
+      {compared.filter(each => each.survey.warningKinds.length > 0).map(each => (
+        <Notice key={each.survey.id} tone="fair" title={getSurveyLabel(each.survey)} text={t('compare.hasWarning')} />
+      ))}
 
       <Row wrap>
         <Segmented

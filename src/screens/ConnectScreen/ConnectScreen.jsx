@@ -66,7 +66,7 @@ export function ConnectScreen ({ route: { params: { boreholeId, surveyId, firstE
       {borehole && !surveyId && <ProbeDifferences boreholeId={boreholeId} setup={setup} onChange={changeSetup} />}
       {link.probe.info && <ProbeCard info={link.probe.info} />}
       {link.reel.info && <ReelCard info={link.reel.info} offsetM={setup.depthReference?.offsetM ?? 0} />}
-      {borehole && link.probe.info && <DepthSetup setup={setup} onChange={changeSetup} />}
+      {borehole && link.probe.info && <DepthSetup setup={setup} bottomDepthM={borehole.bottomDepthM} onChange={changeSetup} />}
       {idle.length > 0 && <RememberedList instruments={idle} />}
     </Screen>
   )

@@ -8,7 +8,7 @@ import { selectBorehole } from '../../store/boreholes'
 import { completeSurvey } from '../../store/surveys'
 import { useStyles, useTheme } from '../../styles'
 import { checksumSpread, hasDepthsToRead, PASSES } from '../../survey'
-import { Button, ConfirmDialog, Row, Segmented, Stack } from '../../ui'
+import { Button, ConfirmDialog, Notice, Row, Segmented, Stack } from '../../ui'
 import { SurveyBadges } from '../components/badges'
 import { DepthDialog } from '../components/DepthDialog'
 import { Screen } from '../components/Screen'
@@ -40,6 +40,8 @@ function Review ({ titles, record, previousRows }) {
   const isBaseline = useSelector(state => selectBorehole(state, survey.boreholeId).baselineSurveyId === survey.id)
   const checksums = useMemo(() => checksumSpread(rows), [rows])
   const isLocked = survey.status === 'complete'
+  const canComplete = !isLocked && checksums.points.length > 0
+  const hasWarnings = survey.warningKinds.length > 0
   const reopen = firstEvent => enterRun({ ...ids, firstEvent })
   const close = () => setDialog(null)
   const openDepthDialog = useCallback(row => setDialog({ row }), [])
@@ -51,7 +53,7 @@ function Review ({ titles, record, previousRows }) {
       <Button grow kind={isLocked ? 'primary' : 'secondary'} label={t('export.title')} onPress={() => navigation.navigate('Export', ids)} />
       {hasDepthsToRead(survey)
         ? <Button grow label={t('borehole.resume')} onPress={reopen} />
-        : !isLocked && <Button grow label={t('review.complete')} onPress={() => setDialog('complete')} />}
+        : canComplete && <Button grow label={t('review.complete')} onPress={() => setDialog('complete')} />}
     </Row>
   )
 
@@ -59,6 +61,7 @@ function Review ({ titles, record, previousRows }) {
   const overview = (
     <Stack gap={1.5} style={styles.overview}>
       {!isLocked && <Verdict record={record} previousRows={previousRows} onRemedy={reopen} />}
+      {isLocked && hasWarnings && <Notice tone="fair" text={t('review.completedWithWarning')} />}
       <Row wrap gap={0.5}><SurveyBadges survey={survey} isBaseline={isBaseline} /></Row>
       {!isTablet && <Segmented label={t('review.view')} options={views} value={view} onChange={setView} />}
       {(isTablet || view === 'charts') && <SurveyCharts record={record} checksums={checksums} />}
@@ -78,7 +81,7 @@ function Review ({ titles, record, previousRows }) {
       {dialog === 'complete' && (
         <ConfirmDialog
           title={t('review.completeTitle')}
-          text={t('review.completeText')}
+          text={t(hasWarnings ? 'review.completeWithWarningText' : 'review.completeText')}
           label={t('review.complete')}
           onConfirm={() => dispatch(completeSurvey(survey))}
           onClose={close}

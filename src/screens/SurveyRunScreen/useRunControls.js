@@ -2,8 +2,7 @@ import { useCallback, useEffect, useState } from 'react'
 import { useNavigation } from '@react-navigation/native'
 import { useDispatch } from 'react-redux'
 
-import { closeRun, openRun, sendToRun } from '../../store/run'
-import { amendSurvey } from '../../store/surveys'
+import { amendRunSetup, closeRun, openRun, sendToRun } from '../../store/run'
 import { useServices } from '../hooks/useServices'
 
 /**
@@ -35,7 +34,7 @@ export function useRunControls ({ boreholeId, id: surveyId }, firstEvent) {
     send,
     question,
     ask,
-    amend: changes => dispatch(amendSurvey({ boreholeId, id: surveyId }, changes)),
+    amend: changes => dispatch(amendRunSetup({ boreholeId, id: surveyId }, changes)),
     connect: () => navigation.replace('Connect', { boreholeId, surveyId })
   }
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
-import { DEPTH_RANGE_M, rangeProblem } from '../../survey'
+import { rangeProblem } from '../../survey'
 import { roundTo } from '../../tools/numbers'
 import { Button } from '../../ui'
 import { Field, FormDialog, useFields } from '../forms'
@@ -8,12 +8,12 @@ import { useLive } from '../hooks/useLive'
 import { useUnits } from '../hooks/useUnits'
 
 /** `onSave` gets the new reference, or null to remove the one in force. */
-export function DepthReferenceDialog ({ reference, onSave, onClose }) {
+export function DepthReferenceDialog ({ reference, bottomDepthM, onSave, onClose }) {
   const { t } = useTranslation()
   const units = useUnits()
   const encoderM = useLive('encoderM')
   const form = useFields({ markDepthM: 'depth' }, { markDepthM: null }, ({ markDepthM }) => ({
-    markDepthM: encoderM === null ? { code: 'reel-silent' } : rangeProblem(markDepthM, DEPTH_RANGE_M)
+    markDepthM: encoderM === null ? { code: 'reel-silent' } : rangeProblem(markDepthM, { min: 0, max: bottomDepthM })
   }))
 
   return (

@@ -9,7 +9,7 @@ import { DepthReferenceDialog } from './DepthReferenceDialog'
 import { describeReference } from './wording'
 
 /** Where a survey's depths come from. `onChange(changes)` resolves true when they are taken. */
-export function DepthSetup ({ setup: { depthSource, depthReference }, onChange }) {
+export function DepthSetup ({ setup: { depthSource, depthReference }, bottomDepthM, onChange }) {
   const { t } = useTranslation()
   const units = useUnits()
   const hasReel = useSelector(state => selectConnected(state, 'reel') !== null)
@@ -33,6 +33,7 @@ export function DepthSetup ({ setup: { depthSource, depthReference }, onChange }
       {isSetting && (
         <DepthReferenceDialog
           reference={depthReference}
+          bottomDepthM={bottomDepthM}
           onSave={reference => onChange({ depthReference: reference })}
           onClose={() => setSetting(false)}
         />

@@ -1,5 +1,6 @@
 import { useStyles } from '../../styles'
 import { Button, Row, Stack, Text } from '../../ui'
+import { CollapsibleNotes } from './CollapsibleNotes'
 
 /** What stands above a list of records: the parent's details and notes, and the list's heading with an optional button. */
 export function ListIntro ({ heading, action, notes, children }) {
@@ -9,7 +10,7 @@ export function ListIntro ({ heading, action, notes, children }) {
       {Boolean(children || notes) && (
         <Stack gap={0.5} style={styles.details}>
           {children}
-          {Boolean(notes) && <Text variant="bodyMedium" tone="muted">{notes}</Text>}
+          {Boolean(notes) && <CollapsibleNotes notes={notes} />}
         </Stack>
       )}
       <Row spread style={styles.heading}>

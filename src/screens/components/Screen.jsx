@@ -2,7 +2,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { useStyles } from '../../styles'
-import { Stack } from '../../ui'
+import { Stack, TapGuard } from '../../ui'
 import { ScreenBar } from './ScreenBar'
 
 /**
@@ -26,7 +26,7 @@ export function Screen ({ footer, scrolls, children, ...barProps }) {
 
       {footer && (
         <View style={[styles.footer, sides, { paddingBottom: insets.bottom }]}>
-          <Stack style={styles.footerContent}>{footer}</Stack>
+          <TapGuard><Stack style={styles.footerContent}>{footer}</Stack></TapGuard>
         </View>
       )}
     </KeyboardAvoidingView>

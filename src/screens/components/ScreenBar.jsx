@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useStyles, useTheme } from '../../styles'
 import { IconButton, Row, Stack, Text } from '../../ui'
 
-const TITLE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 }
+const TITLE_PROPS = { numberOfLines: 1, ellipsizeMode: 'middle', maxFontSizeMultiplier: 1.2 }
 
 /** A screen's top bar. `status` is an element shown before `actions`, which are `{ icon, label, onPress }`. */
 export const ScreenBar = memo(function ScreenBar ({ title, subtitle, isHome, status, actions = [] }) {

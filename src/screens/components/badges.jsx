@@ -4,6 +4,7 @@ import { QUALITY_LEVELS } from '../../survey'
 import { Badge } from '../../ui'
 
 export const CALIBRATION_TONES = { ok: 'good', due: 'fair', expired: 'poor', unknown: 'poor' }
+export const ZERO_CHECK_TONES = { pass: 'good', watch: 'fair', fail: 'poor' }
 
 export function QualityBadge ({ quality }) {
   const { t } = useTranslation()
@@ -16,16 +17,17 @@ export function CalibrationBadge ({ flag }) {
   return <Badge tone={CALIBRATION_TONES[flag]} icon="alert" label={t(`calibration.flag.${flag}`)} />
 }
 
-/** A survey's status and quality, and its calibration flag unless that is in order. */
+/** A survey's status and quality, its calibration flag unless that is 'ok', and its unresolved warnings. */
 export function SurveyBadges ({ survey, isBaseline }) {
   const { t } = useTranslation()
-  const { status, quality, calibrationFlag } = survey
+  const { status, quality, calibrationFlag, warningKinds } = survey
   return (
     <>
       <Badge tone={status === 'complete' ? 'plain' : 'info'} label={t(`surveyStatus.${status}`)} />
       {status !== 'draft' && <QualityBadge quality={quality} />}
       {isBaseline && <Badge tone="info" icon="flag" label={t('common.baseline')} />}
       {calibrationFlag !== 'ok' && <CalibrationBadge flag={calibrationFlag} />}
+      {warningKinds.map(kind => <Badge key={kind} tone="fair" icon="alert" label={t(`warning.${kind}.title`)} />)}
     </>
   )
 }

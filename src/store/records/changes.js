@@ -10,7 +10,7 @@ export const recordsDeleted = createAction('records/deleted', ({ siteIds = [], b
 /** `{ survey, entries, replacesId? }` */
 export const surveyAdded = createAction('records/surveyAdded')
 
-/** `{ boreholeId, surveyId, changes, memory? }`, as in the run's save effect. */
+/** `{ boreholeId, surveyId, changes, memory?, calibrationFlag? }`: the run's save effect, and the probe's flag at that time. */
 export const entriesChanged = createAction('records/entriesChanged')
 
 /** Thrown by a reducer to refuse a change. */

@@ -1,5 +1,6 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit'
 
+import { getWarningKinds, worseFlag } from '../../survey'
 import { newestFirst } from '../../tools/dates'
 import { entriesChanged, mustExist, recordsDeleted, RuleError, selectRecords, surveyAdded } from '../records'
 
@@ -37,7 +38,8 @@ export const surveysSlice = createSlice({
     .addCase(entriesChanged, (surveys, { payload }) => {
       const survey = surveyIn(surveys, payload)
       refuseIfComplete(survey)
-      if (payload.memory) survey.runMemory = payload.memory
+      if (payload.memory) Object.assign(survey, { runMemory: payload.memory, warningKinds: getWarningKinds(payload.memory) })
+      if (payload.calibrationFlag) survey.calibrationFlag = worseFlag(survey.calibrationFlag, payload.calibrationFlag)
       if (survey.exportedAt) survey.changedSinceExport = true
     })
     .addCase(recordsDeleted, (surveys, { payload: { boreholeIds, surveyIds } }) => {

@@ -16,5 +16,11 @@ export function surveyConcerns ({ survey, rows }, previousRows) {
     return hasUnusualChecksum(row) ? [{ ...place, reason: 'checksum', passes: PASSES }] : []
   })
 
-  return { mistakes: survey.runMemory?.overruled ?? [], depths: depths.reverse() }
+  return { mistakes: listUnresolvedMistakes(survey.runMemory ?? {}), depths: depths.reverse() }
+}
+
+function listUnresolvedMistakes ({ overruled = [], suspects = [] }) {
+  const isCovered = ({ pass, fromIndex }) => overruled.some(mistake => mistake.pass === pass && mistake.fromIndex <= fromIndex)
+  const suspectRanges = suspects.map(({ indexes, ...warning }) => ({ ...warning, fromIndex: indexes[0], toIndex: indexes.at(-1) }))
+  return [...overruled, ...suspectRanges.filter(range => !isCovered(range))]
 }

@@ -9,23 +9,25 @@ const NO_BIAS = { a: 0, b: 0 }
 
 /**
  * What a pass should read: the 180° pass mirrors the 0° pass, which no ground movement can upset, and the 0° pass repeats the
- * previous survey.
+ * previous survey. Without one, a re-take at 0° mirrors the 180° pass.
  * @returns {(index: number, explanation: Explanation) => { a: number, b: number }|null} The reading less what the explanation
  *   predicts for it; null where there is nothing sound to go by.
  */
 export function residualsOf (rows, pass, previous) {
   const bias = previous?.bias ?? NO_BIAS
 
-  function casingTilt (row) {
+  function getCasingTilt (row) {
     const before = previous?.at(row.depthM)
     if (before && !before.isSound) return null
-    if (pass === 0) return before?.tilt
-    return isReading(row[0]) ? { a: row[0].tiltADeg - bias.a, b: row[0].tiltBDeg - bias.b } : null
+    if (pass === 0 && before) return before.tilt
+    const otherPass = 180 - pass
+    const reading = row[otherPass]
+    return isReading(reading) ? seenTurnedBy({ a: reading.tiltADeg - bias.a, b: reading.tiltBDeg - bias.b }, otherPass) : null
   }
 
   return (index, { turn = 0, shift = 0 }) => {
     const reading = rows[index][pass]
-    const tilt = rows[index + shift] && casingTilt(rows[index + shift])
+    const tilt = rows[index + shift] && getCasingTilt(rows[index + shift])
     if (!tilt || !isReading(reading)) return null
     const expected = seenTurnedBy(tilt, pass + turn)
     return { a: reading.tiltADeg - bias.a - expected.a, b: reading.tiltBDeg - bias.b - expected.b }

@@ -1,3 +1,3 @@
 export { surveyConcerns } from './concerns'
-export { checkReading } from './liveChecks'
+export { attributeToFirstPass, checkReading, isRepeatedInSecondPass } from './liveChecks'
 export { indexPreviousSurvey } from './previousSurvey'

@@ -10,6 +10,7 @@ import { findSlip, findTurn, stillApplies } from './mistakes'
  * @property {number} fromIndex The first depth affected.
  * @property {number} [turn] See Explanation.
  * @property {number} [shift]
+ * @property {boolean} [isAmbiguous] The passes disagree, and no previous survey shows which of them has the mistake.
  */
 
 /**
@@ -22,16 +23,32 @@ import { findSlip, findTurn, stillApplies } from './mistakes'
  */
 export function checkReading ({ rows, pass, index, startIndex, previous, overruled }) {
   const residualAt = residualsOf(rows, pass, previous)
-  if (overruled.some(mistake => mistake.pass <= pass && stillApplies(residualAt, seenFrom(pass, mistake), index))) return null
+  const knownMistakes = overruled.filter(mistake => mistake.pass <= pass).map(mistake => seenFrom(pass, mistake))
+  const isAmbiguous = pass === 180 && !previous?.at(rows[index].depthM)
 
   const firstRead = rows.find(row => row.index >= startIndex && isReading(row[pass]))
   const turned = firstRead && findTurn(residualAt, firstRead.index, index)
-  if (turned) return { kind: pass === 180 && turned.turn === 180 ? 'not-turned' : 'wrong-groove', pass, ...turned }
+  if (turned && !knownMistakes.some(({ turn = 0 }) => (turn - turned.turn) % 360 === 0)) {
+    if (pass === 180 && turned.turn === 180) return { kind: 'not-turned', pass, ...turned }
+    return { kind: 'wrong-groove', pass, ...turned, isAmbiguous }
+  }
+  if (knownMistakes.some(mistake => stillApplies(residualAt, mistake, index))) return null
 
   const slipped = findSlip(residualAt, index)
-  if (slipped) return { kind: 'missed-mark', pass, ...slipped }
+  if (slipped) return { kind: 'missed-mark', pass, ...slipped, isAmbiguous }
 
   return unusualChecksumTest(rows, previous)(rows[index]) ? { kind: 'checksum', pass, fromIndex: index } : null
+}
+
+/** The mistake in the 0° pass that would explain an ambiguous warning. A slip can show one depth after it began. */
+export function attributeToFirstPass ({ kind, fromIndex, turn = 0, shift = 0 }) {
+  return { kind, pass: 0, fromIndex: Math.max(0, fromIndex - 1), turn: -turn, shift: -shift }
+}
+
+/** Whether the 180° readings agree with the readings of a mistake in the 0° pass, and so have the same mistake. */
+export function isRepeatedInSecondPass ({ rows, previous }, mistake) {
+  const lastIndex = rows.findLastIndex(row => row.index <= mistake.toIndex && isReading(row[180]))
+  return mistake.pass === 0 && !stillApplies(residualsOf(rows, 180, previous), seenFrom(180, mistake), lastIndex)
 }
 
 // Against a mistaken 0° pass, a correct 180° pass looks like the opposite mistake.

@@ -2,15 +2,23 @@ import { checkReading } from '../checks'
 import { checksumOf } from '../checksums'
 import { hasBothPasses, isReading, isSkip } from '../model'
 import { isSteady } from '../steadiness'
-import { aim, cue, outcome, placeKey, reelDepthM, withEntries } from './runState'
-import { save } from './saving'
+import { addSuspect, findReadingIndexes, getPositionKey } from './memory'
+import { aim, cue, outcome, reelDepthM, withEntries } from './runState'
+import { requestSave } from './saving'
 
 /** Turns a measurement into the reading on offer. Hands-free accepts it when nothing at all is in doubt. */
 export function offer (state, measurement) {
   const candidate = describe(state, measurement)
   const deciding = { ...state, phase: 'deciding', candidate, voided: null }
 
-  const isClean = candidate.doubts.length === 0 && !candidate.warning
+  // Stored at once, so that Review lists the affected readings even if the user re-takes only this one, or leaves.
+  const { warning } = candidate
+  const affectedIndexes = warning ? findReadingIndexes(state.rows, { ...warning, toIndex: state.target.index - 1 }) : []
+  if (affectedIndexes.length > 0) {
+    return requestSave(deciding, { memory: addSuspect(state.memory, warning, affectedIndexes), keepsCandidate: true })
+  }
+
+  const isClean = candidate.doubts.length === 0 && !warning
   if (isClean && state.conditions.mode === 'hands-free' && !state.isAsking) {
     return onAccept({ ...deciding, candidate: { ...candidate, isAutoAccepted: true } }, {})
   }
@@ -29,7 +37,7 @@ export function onAccept (state, { confirmed }) {
   const { pass, index } = state.target
   const isReopened = pass === 0 && isSkip(state.rows[index][0]) && isSkip(state.rows[index][180])
   const reopened = isReopened ? [{ pass: 180, index, entry: null }] : []
-  return save(state, { changes: [{ pass, index, entry: reading }, ...reopened], memory })
+  return requestSave(state, { changes: [{ pass, index, entry: reading }, ...reopened], memory })
 }
 
 export function onRetake (state) {
@@ -38,7 +46,7 @@ export function onRetake (state) {
 
 /** The tally of readings thrown away before Accept, with the one on offer added. */
 export function countDiscard ({ discarded, candidate, target }) {
-  return candidate ? { ...discarded, [placeKey(target)]: (discarded[placeKey(target)] ?? 0) + 1 } : discarded
+  return candidate ? { ...discarded, [getPositionKey(target)]: (discarded[getPositionKey(target)] ?? 0) + 1 } : discarded
 }
 
 function describe (state, measurement) {
@@ -49,12 +57,14 @@ function describe (state, measurement) {
     pass: target.pass,
     depthM,
     ...measurement.values,
-    retakes: (isReading(replaced) ? replaced.retakes + 1 : 0) + (state.discarded[placeKey(target)] ?? 0),
+    retakes: (isReading(replaced) ? replaced.retakes + 1 : 0) + (state.discarded[getPositionKey(target)] ?? 0),
     manual: state.conditions.usesMarks,
     reelDepthM: reelDepthM(state)
   }
 
-  const rows = withEntries(state.rows, [{ ...target, entry: reading }])
+  // Readings in the redo queue are known to be wrong, so the checks do not compare against them.
+  const queuedRemovals = state.memory.redo.map(position => ({ ...position, entry: null }))
+  const rows = withEntries(state.rows, [...queuedRemovals, { ...target, entry: reading }])
   const before = previous?.at(depthM)?.row[target.pass]
   const warning = checkReading({ rows, ...target, startIndex: state.started.index, previous, overruled: state.memory.overruled })
 

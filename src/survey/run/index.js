@@ -1,3 +1,5 @@
+export { getWarningKinds } from './memory'
+export { recordDisconnection } from './reelHistory'
 export { createRun } from './runState'
 export { step } from './step'
 export { runGauges, runSummary } from './views'

@@ -38,6 +38,12 @@ describe('revisit', () => {
     expect(revisitBottom(12).summary).toMatchObject({ phase: 'briefing', target: { pass: 0, index: 0 } })
   })
 
+  it('warns when a 0° re-take on a baseline is read with the probe still at 180°', () => {
+    const run = revisitBottom(20)
+    run.takeReading([-0.8, 0.3])
+    expect(run.summary.candidate.warning).toMatchObject({ kind: 'wrong-groove', turn: 180 })
+  })
+
   it('shows the pass card again when the probe must be turned back', () => {
     const run = revisitBottom(12)
     run.acceptReadings(1)

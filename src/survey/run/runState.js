@@ -3,9 +3,11 @@ import { indexPreviousSurvey } from '../checks'
 import { isOnTarget } from '../depths'
 import { PASSES } from '../model'
 import { EMPTY_WINDOW } from '../sampleWindow'
+import { EMPTY_MEMORY } from './memory'
+import { restoreReelHistory } from './reelHistory'
 
 /**
- * @typedef {{ pass: 0|180, index: number }} Place
+ * @typedef {{ pass: 0|180, index: number }} Position
  *
  * @typedef {object} Conditions What the run is told about the world around it.
  * @property {'tap'|'auto-read'|'hands-free'} mode
@@ -18,10 +20,8 @@ import { EMPTY_WINDOW } from '../sampleWindow'
  * @typedef {'briefing'|'seeking'|'reading'|'deciding'|'finished'} Phase In 'reading' a window opened by a tap is filling.
  */
 
-const EMPTY_MEMORY = { redo: [], overruled: [] }
-
-/** A run that takes up a survey wherever it stands. */
-export function createRun ({ survey, rows, previousRows, conditions }) {
+/** Creates the state of a run whose target is the survey's first pending reading. */
+export function createRun ({ survey, rows, previousRows, conditions, reelHistory = restoreReelHistory(survey, rows) }) {
   return aim({
     thresholds: { goodStdDeg: survey.goodStdDeg, fairStdDeg: survey.fairStdDeg },
     previous: indexPreviousSurvey(previousRows),
@@ -41,9 +41,7 @@ export function createRun ({ survey, rows, previousRows, conditions }) {
     watched: EMPTY_WINDOW,
     isStreaming: false,
     encoderM: null,
-    lastEncoderM: null,
-    reelWasLost: false,
-    depthJump: null
+    reelHistory
   })
 }
 
@@ -75,17 +73,16 @@ export function obstacleOf (state) {
   if (!state.isStreaming) return 'no-stream'
   if (conditions.usesMarks) return null
   if (!conditions.hasReel || state.encoderM === null) return 'no-reel'
-  if (state.depthJump) return 'depth-jump'
+  if (state.reelHistory.depthJump) return 'depth-jump'
   return state.target && isOnTarget(reelDepthM(state), state.rows[state.target.index].depthM) ? null : 'off-target'
 }
 
-/** @param {(Place & { entry: object|null })[]} changes */
+/** @param {(Position & { entry: object|null })[]} changes */
 export function withEntries (rows, changes) {
   const next = [...rows]
   for (const { pass, index, entry } of changes) next[index] = { ...next[index], [pass]: entry }
   return next
 }
 
-export const placeKey = ({ pass, index }) => `${pass}:${index}`
 export const cue = name => ({ type: 'cue', cue: name })
 export const outcome = (state, ...effects) => ({ state, effects })

@@ -1,22 +1,23 @@
 import { isReading } from '../model'
-import { aim, cue, outcome, placeKey, withEntries } from './runState'
+import { clearPositions, getPositionKey } from './memory'
+import { aim, cue, outcome, withEntries } from './runState'
 
 /**
- * Asks the driver to store the changes and the memory in one write. The run stands still until it hears how that went.
- * `afterwards` is merged into the state once it is saved.
+ * Requests one write of `changes` and `memory`. The run ignores taps until the driver reports the result.
+ * On success `afterwards` is merged into the state, and the run selects its next target unless `keepsCandidate` is set.
  */
-export function save (state, { changes = [], memory = state.memory, afterwards = {} }) {
-  const changed = new Set(changes.map(placeKey))
-  const redo = memory.redo.filter(place => !changed.has(placeKey(place)))
-  const saving = { changes, memory: redo.length === memory.redo.length ? memory : { ...memory, redo }, afterwards }
+export function requestSave (state, { changes = [], memory = state.memory, afterwards = {}, keepsCandidate = false }) {
+  const saving = { changes, memory: clearPositions(memory, changes), afterwards, keepsCandidate }
 
   return outcome({ ...state, saving }, { type: 'save', changes, memory: saving.memory === state.memory ? undefined : saving.memory })
 }
 
 export function onSaved (state) {
-  const { changes, memory, afterwards } = state.saving
+  const { changes, memory, afterwards, keepsCandidate } = state.saving
+  if (keepsCandidate) return outcome({ ...state, memory, saving: null }, cue('attention'))
+
   const discarded = { ...state.discarded }
-  changes.forEach(place => delete discarded[placeKey(place)])
+  changes.forEach(change => delete discarded[getPositionKey(change)])
 
   const next = aim({ ...state, rows: withEntries(state.rows, changes), memory, discarded, saving: null, detour: null, ...afterwards })
   if (!changes.some(change => isReading(change.entry))) return outcome(next)

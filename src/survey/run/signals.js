@@ -1,9 +1,13 @@
-import { isOnTarget } from '../depths'
+import { medianPair } from '../checksums'
 import { measure } from '../filter'
 import { addSample, EMPTY_WINDOW, isReadable } from '../sampleWindow'
 import { hasWaitedTooLong, measureWhenSteady } from '../steadiness'
 import { offer } from './candidate'
-import { cue, obstacleOf, outcome } from './runState'
+import { recordDisconnection, recordEncoder } from './reelHistory'
+import { aim, cue, obstacleOf, outcome } from './runState'
+
+// Settling changes the median tilt by less than this. A pull to the next cable mark usually changes it by more.
+const MAX_SETTLING_DEG = 0.05
 
 export function onSample (before, sample) {
   const live = { ...before, isStreaming: true }
@@ -12,7 +16,9 @@ export function onSample (before, sample) {
   const state = { ...live, window: addSample(live.window, sample), watched: addSample(live.watched, sample) }
   if (state.saving || (state.phase !== 'seeking' && state.phase !== 'reading')) return outcome(state)
 
-  const measurement = dueMeasurement(state)
+  if (isAwaitingSteadinessOnMarks(state) && isReadable(state.window)) return readOnMarks(state)
+
+  const measurement = measureIfDue(state)
   if (measurement) return offer(state, measurement)
 
   const { fault } = state.window
@@ -25,13 +31,11 @@ export function onSample (before, sample) {
 }
 
 export function onDepth (state, { depthM }) {
-  const { lastEncoderM, reelWasLost, conditions } = state
-  // A reel that restarted counts from zero again, and only the technician can tell that from a moved cable.
-  const hasJumped = reelWasLost && lastEncoderM !== null && !conditions.usesMarks && !isOnTarget(depthM, lastEncoderM)
-  const depthJump = hasJumped ? { fromM: lastEncoderM + conditions.offsetM, toM: depthM + conditions.offsetM } : state.depthJump
-
-  const next = { ...state, encoderM: depthM, lastEncoderM: depthM, reelWasLost: false, depthJump }
-  return hasJumped ? outcome(interruptIfBlocked(next).state, cue('attention')) : interruptIfBlocked(next)
+  const { offsetM, usesMarks } = state.conditions
+  const reelHistory = recordEncoder(state.reelHistory, depthM, offsetM)
+  const result = interruptIfBlocked({ ...state, encoderM: depthM, reelHistory })
+  const hasJumped = reelHistory.depthJump !== state.reelHistory.depthJump
+  return hasJumped && !usesMarks ? outcome(result.state, cue('attention')) : result
 }
 
 export function onSilence (state, { kind }) {
@@ -44,19 +48,24 @@ export function onSilence (state, { kind }) {
 
 export function onConditions (state, { conditions }) {
   const was = state.conditions
-  const hasNewDepthBasis = conditions.offsetM !== was.offsetM || conditions.usesMarks !== was.usesMarks
   const next = {
     ...state,
     conditions,
     isStreaming: state.isStreaming && conditions.hasProbe,
     encoderM: conditions.hasReel ? state.encoderM : null,
-    reelWasLost: state.reelWasLost || !conditions.hasReel,
-    depthJump: hasNewDepthBasis ? null : state.depthJump
+    reelHistory: conditions.hasReel ? state.reelHistory : recordDisconnection(state.reelHistory)
   }
+  if (conditions.offsetM !== was.offsetM) return applyNewOffset(next)
 
-  const result = hasNewDepthBasis ? voidWindow(next, 'off-target') : interruptIfBlocked(next)
+  const result = conditions.usesMarks === was.usesMarks ? interruptIfBlocked(next) : voidWindow(next, 'off-target')
   const hasLostLink = (was.hasProbe && !conditions.hasProbe) || (was.hasReel && !conditions.hasReel && !conditions.usesMarks)
   return hasLostLink ? outcome(result.state, cue('attention')) : result
+}
+
+// A new offsetM resolves a depth jump. It also invalidates the window and the candidate, whose depth used the old one.
+function applyNewOffset (state) {
+  const next = { ...state, reelHistory: { ...state.reelHistory, depthJump: null } }
+  return voidWindow(next.candidate && !next.saving ? aim(next) : next, 'off-target')
 }
 
 /** While the user is answering a question about the target, nothing is read or accepted by itself. */
@@ -68,12 +77,25 @@ function readsByItself ({ conditions, isAsking }) {
   return conditions.mode !== 'tap' && !conditions.usesMarks && !isAsking
 }
 
-function dueMeasurement (state) {
-  const { window, thresholds, conditions, phase } = state
+function measureIfDue (state) {
+  const { window, thresholds, phase } = state
   if (phase === 'seeking') return readsByItself(state) ? measureWhenSteady(window, thresholds) : null
-  // On cable marks the tap only confirms the depth, and the automatic modes still choose the moment.
-  if (conditions.usesMarks && conditions.mode !== 'tap') return measureWhenSteady(window, thresholds)
   return isReadable(window) ? measure(window.samples, thresholds) : null
+}
+
+// On cable marks the tap only confirms the depth, and the automatic modes then wait for a steady window.
+function isAwaitingSteadinessOnMarks ({ phase, conditions }) {
+  return phase === 'reading' && conditions.usesMarks && conditions.mode !== 'tap'
+}
+
+// Without a reel, only a change from the first window's tilt can show that the cable moved during the wait.
+function readOnMarks (state) {
+  const median = medianPair(state.window.samples.map(sample => ({ a: sample.tiltADeg, b: sample.tiltBDeg })))
+  const firstMedian = state.firstMedian ?? median
+  if (Math.hypot(median.a - firstMedian.a, median.b - firstMedian.b) > MAX_SETTLING_DEG) return voidWindow(state, 'moving')
+
+  const measurement = measureWhenSteady(state.window, state.thresholds)
+  return measurement ? offer(state, measurement) : outcome({ ...state, firstMedian })
 }
 
 function interruptIfBlocked (state) {

@@ -144,36 +144,18 @@ describe('hands-free mode', () => {
     expect(run.saves).toEqual([])
   })
 
+  it('voids a reading on cable marks when the tilt changes before it is steady', () => {
+    const run = startHandsFree({ usesMarks: true })
+    run.startReading()
+    run.sendSamples(buildSquareWave(45, 0.8, 0.02))
+    run.sendSteadySamples(80, [0.6, 0])
+    expect([run.summary.voided, run.saves]).toEqual(['moving', []])
+  })
+
   it('marks a reading on cable marks as manual', () => {
     const run = startHandsFree({ usesMarks: true, hasReel: false })
     run.takeReading()
     expect(run.state.rows[0][0]).toMatchObject({ manual: true, reelDepthM: null })
-  })
-})
-
-describe('a reel reconnect', () => {
-  function reconnectReelAt (depthM) {
-    const run = new RunHarness()
-    run.moveToTarget()
-    run.sendSteadySamples(1)
-    run.setConditions({ hasReel: false })
-    run.setConditions({ hasReel: true })
-    run.sendEvent('depth', { depthM })
-    return run
-  }
-
-  it('continues the run when the depth is unchanged', () => {
-    expect(reconnectReelAt(5.01).summary.obstacle).toBeNull()
-  })
-
-  it('pauses the run when the depth has jumped', () => {
-    expect(reconnectReelAt(0).summary).toMatchObject({ obstacle: 'depth-jump', depthJump: { fromM: 5, toM: 0 } })
-  })
-
-  it('continues after a jump once offsetM is set', () => {
-    const run = reconnectReelAt(0)
-    run.setConditions({ offsetM: 5 })
-    expect(run.summary.obstacle).toBeNull()
   })
 })
 

@@ -12,7 +12,7 @@ const TAPS = {
   start: state => outcome(state.phase === 'briefing' ? aim({ ...state, started: state.target }) : state),
   read (state) {
     const canRead = state.phase === 'seeking' && !obstacleOf(state)
-    return outcome(canRead ? { ...state, phase: 'reading', window: EMPTY_WINDOW, voided: null } : state)
+    return outcome(canRead ? { ...state, phase: 'reading', window: EMPTY_WINDOW, firstMedian: null, voided: null } : state)
   },
   accept: onAccept,
   retake: onRetake,
@@ -21,7 +21,7 @@ const TAPS = {
   skip: onSkip,
   'go-back': onGoBack,
   restart: onRestart,
-  'trust-reel': state => outcome({ ...state, depthJump: null })
+  'trust-reel': state => outcome({ ...state, reelHistory: { ...state.reelHistory, depthJump: null } })
 }
 
 /**

@@ -5,7 +5,7 @@ import { obstacleOf, reelDepthM } from './runState'
 
 /** What a screen needs to know, apart from what changes with every sample. */
 export function runSummary (state) {
-  const { phase, target, candidate, voided, depthJump } = state
+  const { phase, target, candidate, voided, reelHistory: { depthJump } } = state
   // An auto-accepted candidate is shown only if its save fails. Otherwise it would flash for the length of one write.
   const isAutoSaving = state.saving !== null && candidate?.isAutoAccepted
   return {

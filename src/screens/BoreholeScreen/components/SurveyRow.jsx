@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { useDispatch } from 'react-redux'
 
-import { chooseBaseline } from '../../../store/boreholes'
 import { deleteSurvey } from '../../../store/surveys'
 import { hasDepthsToRead, isFullyExported } from '../../../survey'
 import { formatDateTime } from '../../../tools/dates'
@@ -12,7 +11,7 @@ import { SurveyBadges } from '../../components/badges'
 import { RecordRow } from '../../components/RecordRow'
 import { useEnterRun } from '../../hooks/useEnterRun'
 
-export const SurveyRow = memo(function SurveyRow ({ survey, isBaseline }) {
+export const SurveyRow = memo(function SurveyRow ({ survey, isBaseline, onSetBaseline }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const navigation = useNavigation()
@@ -32,7 +31,7 @@ export const SurveyRow = memo(function SurveyRow ({ survey, isBaseline }) {
       actions={[
         { icon: 'export-variant', label: t('export.title'), onPress: () => navigation.navigate('Export', ids) },
         hasDepthsToRead(survey) && { icon: 'play-outline', label: t('borehole.resume'), onPress: () => enterRun(ids) },
-        canBeBaseline && { icon: 'flag-outline', label: t('borehole.setBaseline'), onPress: () => dispatch(chooseBaseline(survey)) }
+        canBeBaseline && { icon: 'flag-outline', label: t('borehole.setBaseline'), onPress: () => onSetBaseline(survey) }
       ]}
       deletion={{
         title: t('deletion.surveyTitle', { date }),

@@ -7,6 +7,7 @@ import { selectCalibration } from '../../../store/link'
 import { formatDate } from '../../../tools/dates'
 import { Button, Facts, Notice } from '../../../ui'
 import { CALIBRATION_TONES } from '../../components/badges'
+import { LastZeroCheck } from '../../components/LastZeroCheck'
 import { LiveTilt, WarmUp } from '../../components/liveReadouts'
 import { describeVerdict } from '../../components/wording'
 import { useToday } from '../../hooks/useToday'
@@ -39,6 +40,7 @@ export function ProbeCard ({ info }) {
         text={describeVerdict(t, probe)}
         actions={[lacksDates && typeDates]}
       />
+      <LastZeroCheck serial={probe.serial} />
       <Facts
         facts={[
           [t('instrument.serial'), probe.serial],

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { depthAt, hasBothPasses, hasDepthsToRead, surveyConcerns } from '../../../survey'
+import { attributeToFirstPass, depthAt, hasBothPasses, hasDepthsToRead, surveyConcerns } from '../../../survey'
 import { Button, Notice, Row, Stack, Text } from '../../../ui'
 import { useUnits } from '../../hooks/useUnits'
 
@@ -11,28 +11,20 @@ const DEPTHS_MORE = 20
 /** Good to go, or what is worth putting right before leaving the hole. `onRemedy` gets the run event that does it. */
 export function Verdict ({ record, previousRows, onRemedy }) {
   const { t } = useTranslation()
-  const units = useUnits()
   const [shownCount, setShownCount] = useState(DEPTHS_AT_FIRST)
   const { mistakes, depths } = useMemo(() => surveyConcerns(record, previousRows), [record, previousRows])
 
   if (hasDepthsToRead(record.survey)) return <Notice title={t('verdict.unfinished')} text={t('verdict.unfinishedText')} />
   if (!record.rows.some(hasBothPasses)) return <Notice tone="fair" title={t('verdict.nothing')} text={t('verdict.nothingText')} />
-  if (mistakes.length === 0 && depths.length === 0) return <Notice tone="good" title={t('verdict.good')} text={t('verdict.goodText')} />
+  if (mistakes.length === 0 && depths.length === 0) {
+    const skippedCount = record.rows.filter(row => !hasBothPasses(row)).length
+    const text = skippedCount > 0 ? t('verdict.skipped', { count: skippedCount }) : t('verdict.goodText')
+    return <Notice tone="good" title={t('verdict.good')} text={text} />
+  }
 
   return (
     <>
-      {mistakes.map((mistake, order) => {
-        const where = { pass: mistake.pass, depth: units.length(depthAt(record.survey, mistake.fromIndex)) }
-        return (
-          <Notice
-            key={order}
-            tone="fair"
-            title={t(`warning.${mistake.kind}.title`)}
-            text={t('verdict.overruled', where)}
-            actions={[{ label: t('verdict.retakeFrom', where), onPress: () => onRemedy({ type: 'go-back', mistake }) }]}
-          />
-        )
-      })}
+      {mistakes.map((mistake, index) => <MistakeNotice key={index} mistake={mistake} survey={record.survey} onRemedy={onRemedy} />)}
       {depths.length > 0 && (
         <Notice tone="fair" title={t('verdict.retake', { count: depths.length })}>
           {depths.slice(0, shownCount).map(concern => <Concern key={concern.index} {...concern} onRemedy={onRemedy} />)}
@@ -42,6 +34,25 @@ export function Verdict ({ record, previousRows, onRemedy }) {
         </Notice>
       )}
     </>
+  )
+}
+
+function MistakeNotice ({ mistake, survey, onRemedy }) {
+  const { t } = useTranslation()
+  const position = { pass: mistake.pass, depth: useUnits().length(depthAt(survey, mistake.fromIndex)) }
+  const createAction = (label, mistakeToUndo) => ({ label, onPress: () => onRemedy({ type: 'go-back', mistake: mistakeToUndo }) })
+  const text = t('verdict.overruled', position)
+
+  return (
+    <Notice
+      tone="fair"
+      title={t(`warning.${mistake.kind}.title`)}
+      text={mistake.isAmbiguous ? `${text} ${t('warning.ambiguous')}` : text}
+      actions={[
+        createAction(t('verdict.retakeFrom', position), mistake),
+        mistake.isAmbiguous && createAction(t('warning.retakeFirstPass'), attributeToFirstPass(mistake))
+      ]}
+    />
   )
 }
 

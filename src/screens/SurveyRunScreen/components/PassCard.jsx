@@ -4,12 +4,14 @@ import { isReading } from '../../../survey'
 import { Button, Card, Icon, Row, Section, Stack, Text } from '../../../ui'
 import { CalibrationBadge } from '../../components/badges'
 import { DepthSetup } from '../../components/DepthSetup'
+import { LastZeroCheck } from '../../components/LastZeroCheck'
 import { WarmUp } from '../../components/liveReadouts'
 import { ProbeDiagram } from '../../components/ProbeDiagram'
 import { ProbeDifferences } from '../../components/ProbeDifferences'
 import { useLive } from '../../hooks/useLive'
 import { useUnits } from '../../hooks/useUnits'
 import { ModeChoice } from './ModeChoice'
+import { RecalibrationNotice } from './RecalibrationNotice'
 import { RunInterruption } from './RunInterruption'
 
 /** Shown whenever the probe has to go in: before each pass, on resuming, and for a re-take in the other pass. */
@@ -22,7 +24,9 @@ export function PassCard ({ run, record: { survey, rows }, controls }) {
   return (
     <>
       <RunInterruption run={run} survey={survey} controls={controls} />
-      {survey.status === 'draft' && <ProbeDifferences boreholeId={survey.boreholeId} setup={survey} onChange={controls.amend} />}
+      {survey.status === 'draft'
+        ? <ProbeDifferences boreholeId={survey.boreholeId} setup={survey} onChange={controls.amend} />
+        : <RecalibrationNotice survey={survey} />}
 
       <Card>
         <Row gap={2}>
@@ -43,13 +47,13 @@ export function PassCard ({ run, record: { survey, rows }, controls }) {
         </Row>
         <WarmUp />
         {survey.calibrationFlag !== 'ok' && <Row><CalibrationBadge flag={survey.calibrationFlag} /></Row>}
+        <LastZeroCheck serial={survey.probeSerial} />
       </Card>
+      {run.isRevisit && <Button kind="outlined" label={t('run.keep')} onPress={() => controls.send({ type: 'keep' })} />}
 
       <Section title={t('mode.title')}><ModeChoice /></Section>
-      <DepthSetup setup={survey} onChange={controls.amend} />
-      {run.isRevisit
-        ? <Button kind="outlined" label={t('run.keep')} onPress={() => controls.send({ type: 'keep' })} />
-        : <Button kind="outlined" label={t('blockage.title')} onPress={() => controls.ask({ name: 'blockage' })} />}
+      <DepthSetup setup={survey} bottomDepthM={survey.bottomDepthM} onChange={controls.amend} />
+      {!run.isRevisit && <Button kind="outlined" label={t('blockage.title')} onPress={() => controls.ask({ name: 'blockage' })} />}
     </>
   )
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import { useStyles, useTheme } from '../../../styles'
+import { AXES, HIGH_CHECKSUM_DEG } from '../../../survey'
 import { formatAngle } from '../../../tools/numbers'
 import { Stack, Text } from '../../../ui'
 import { ReadingFigures } from '../../components/ReadingFigures'
@@ -10,13 +11,14 @@ export function ReadingCard ({ candidate: { reading, checksum, change, doubts, w
   const { tones } = useTheme()
   const styles = useStyles(buildStyles)
   const angles = ({ a, b }) => ({ a: formatAngle(a, 3), b: formatAngle(b, 3) })
+  const isChecksumUnusual = warning || (checksum && AXES.some(axis => Math.abs(checksum[axis]) > HIGH_CHECKSUM_DEG))
 
   return (
     <Stack gap={0.25} role="group" aria-label={t('reading.onOffer')} style={[styles.card, { borderColor: tones[reading.quality].ink }]}>
       <ReadingFigures reading={reading} />
       {checksum && (
-        <Text variant="bodyMedium" tone={warning ? 'fair' : 'muted'}>
-          {t(warning ? 'reading.oddChecksum' : 'reading.checksum', angles(checksum))}
+        <Text variant="bodyMedium" tone={isChecksumUnusual ? 'fair' : 'muted'}>
+          {t(isChecksumUnusual ? 'reading.oddChecksum' : 'reading.checksum', angles(checksum))}
         </Text>
       )}
       {change && <Text variant="bodyMedium" tone="muted">{t('reading.change', angles(change))}</Text>}

@@ -4,11 +4,9 @@ import { useSelector } from 'react-redux'
 
 import { selectReadingMode } from '../../../store/settings'
 import { useStyles } from '../../../styles'
-import { Button, Meter, Row, Text } from '../../../ui'
+import { Button, DOUBLE_TAP_MS, Meter, Row, Text } from '../../../ui'
 import { useLive } from '../../hooks/useLive'
 import { useUnits } from '../../hooks/useUnits'
-
-const DOUBLE_TAP_MS = 450
 
 export function RunButtons ({ run, record: { survey }, controls }) {
   const { t } = useTranslation()
@@ -48,7 +46,15 @@ export function RunButtons ({ run, record: { survey }, controls }) {
     )
   }
 
-  if (phase === 'reading') return <><ReadProgress /><Row>{button(t('run.reading'), sending('read'), { disabled: true })}</Row></>
+  if (phase === 'reading') {
+    const waitsForSteadiness = usesMarks && mode !== 'tap'
+    return (
+      <>
+        <ReadProgress gaugeName={waitsForSteadiness ? 'stability' : 'windowFullness'} />
+        <Row>{button(t('run.reading'), sending('read'), { disabled: true })}</Row>
+      </>
+    )
+  }
 
   const label = usesMarks ? t('run.confirmAndRead', { depth: units.length(run.targetDepthM) }) : t('run.read')
   return (
@@ -61,10 +67,11 @@ export function RunButtons ({ run, record: { survey }, controls }) {
   )
 }
 
-function ReadProgress () {
+function ReadProgress ({ gaugeName }) {
   const { t } = useTranslation()
   const styles = useStyles(buildStyles)
-  return <Meter label={t('run.reading')} value={useLive('gauges', gauges => gauges.windowFullness)} style={styles.progress} />
+  const progress = useLive('gauges', gauges => Math.min(gauges.windowFullness, gauges[gaugeName]))
+  return <Meter label={t('run.reading')} value={progress} style={styles.progress} />
 }
 
 // The next button appears where the last one was, so the second half of a double tap must find it disabled.

@@ -30,7 +30,14 @@ export function RunDialogs ({ run, record: { survey, rows }, controls }) {
     case 'blockage':
       return <BlockageDialog survey={survey} index={run.target.index} send={send} onClose={onClose} />
     case 'reference':
-      return <DepthReferenceDialog reference={survey.depthReference} onSave={saveReference} onClose={onClose} />
+      return (
+        <DepthReferenceDialog
+          reference={survey.depthReference}
+          bottomDepthM={survey.bottomDepthM}
+          onSave={saveReference}
+          onClose={onClose}
+        />
+      )
     case 'entry':
       return (
         <DepthDialog

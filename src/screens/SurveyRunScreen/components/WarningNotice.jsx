@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
-import { depthAt } from '../../../survey'
+import { attributeToFirstPass, depthAt } from '../../../survey'
 import { Notice } from '../../../ui'
 import { useUnits } from '../../hooks/useUnits'
 
@@ -8,7 +8,7 @@ import { useUnits } from '../../hooks/useUnits'
 export function WarningNotice ({ candidate: { warning, remedy }, survey, controls }) {
   const { t } = useTranslation()
   const units = useUnits()
-  const { kind, pass, fromIndex, turn, shift } = warning
+  const { kind, pass, fromIndex, turn, shift, isAmbiguous } = warning
   const depth = units.length(depthAt(survey, fromIndex))
 
   const onPress = {
@@ -24,13 +24,18 @@ export function WarningNotice ({ candidate: { warning, remedy }, survey, control
     direction: t(shift > 0 ? 'warning.higher' : 'warning.lower')
   })
 
+  const retakeFirstPass = isAmbiguous && {
+    label: t('warning.retakeFirstPass'),
+    onPress: () => controls.send({ type: 'go-back', mistake: attributeToFirstPass(warning) })
+  }
+
   return (
     <Notice
       isUrgent
       tone="fair"
       title={t(`warning.${kind}.title`)}
-      text={text}
-      actions={[{ label: t(`warning.remedy.${remedy}`, { depth }), onPress }]}
+      text={isAmbiguous ? `${text} ${t('warning.ambiguous')}` : text}
+      actions={[{ label: t(`warning.remedy.${remedy}`, { depth }), onPress }, retakeFirstPass]}
     />
   )
 }

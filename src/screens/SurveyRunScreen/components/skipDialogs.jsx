@@ -10,11 +10,7 @@ export function SkipDialog ({ depthM, send, onClose }) {
   const { t } = useTranslation()
   const units = useUnits()
   const form = useFields({ reason: 'text' }, { reason: '' }, ({ reason }) => ({ reason: reasonProblem(reason) }))
-
-  function skip ({ reason }) {
-    send({ type: 'skip', reason })
-    return true
-  }
+  const skipDepth = ({ reason }) => send({ type: 'skip', reason })
 
   return (
     <FormDialog
@@ -22,7 +18,7 @@ export function SkipDialog ({ depthM, send, onClose }) {
       text={t('skip.text')}
       label={t('skip.confirm')}
       form={form}
-      onSave={skip}
+      onSave={skipDepth}
       onClose={onClose}
     >
       <Field form={form} name="reason" label={t('skip.reason')} autoFocus />
@@ -38,11 +34,7 @@ export function BlockageDialog ({ survey, index, send, onClose }) {
       (firstIndexAtOrAbove(survey, reachedM) > index ? null : { code: 'nothing-blocked' }),
     reason: reasonProblem(reason)
   }))
-
-  function skip ({ reachedM, reason }) {
-    send({ type: 'skip', reason, throughIndex: firstIndexAtOrAbove(survey, reachedM) - 1 })
-    return true
-  }
+  const skipDepths = ({ reachedM, reason }) => send({ type: 'skip', reason, throughIndex: firstIndexAtOrAbove(survey, reachedM) - 1 })
 
   return (
     <FormDialog
@@ -50,7 +42,7 @@ export function BlockageDialog ({ survey, index, send, onClose }) {
       text={t('blockage.text')}
       label={t('blockage.confirm')}
       form={form}
-      onSave={skip}
+      onSave={skipDepths}
       onClose={onClose}
     >
       <Field form={form} name="reachedM" label={t('blockage.reached')} autoFocus />

@@ -6,7 +6,7 @@ import { AXES, CHECKSUM_LIMIT_DEG } from '../../../survey'
 import { formatDateTime } from '../../../tools/dates'
 import { formatAngle } from '../../../tools/numbers'
 import { Badge, Button, Card, Legend, LIMIT_DASH, LineChart, ListRow, Section, seriesLook, Text } from '../../../ui'
-import { RESULT_TONES } from './CheckResult'
+import { ZERO_CHECK_TONES } from '../../components/badges'
 
 const PAGE = 20
 const BIAS_LIMIT_DEG = CHECKSUM_LIMIT_DEG / 2
@@ -29,7 +29,7 @@ export const CheckHistory = memo(function CheckHistory ({ history }) {
             key={takenAt}
             title={formatDateTime(takenAt)}
             description={t('zeroCheck.biases', { a: formatAngle(checksum.a / 2, 3), b: formatAngle(checksum.b / 2, 3) })}
-            aside={<Badge tone={RESULT_TONES[result]} label={t(`zeroCheck.result.${result}`)} />}
+            aside={<Badge tone={ZERO_CHECK_TONES[result]} label={t(`zeroCheck.result.${result}`)} />}
           />
         ))}
       </Card>

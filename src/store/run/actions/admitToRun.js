@@ -3,7 +3,7 @@ import { localDateToday, timestampNow } from '../../../tools/dates'
 import { selectBorehole } from '../../boreholes'
 import { selectConnected, selectReadyProbe } from '../../link'
 import { selectSettings } from '../../settings'
-import { addSurvey, amendSurvey, selectSurvey } from '../../surveys'
+import { addSurvey, amendSurvey, selectSurvey, selectSurveysOf } from '../../surveys'
 
 /**
  * The calibration gate: every way into a run goes through here. Without a `surveyId` it starts a new survey.
@@ -18,7 +18,10 @@ export const admitToRun = ({ boreholeId, surveyId, recordAnyway = false, setup }
   const obstacle = gateObstacle(probe, survey)
   if (obstacle && !(obstacle === 'calibration' && recordAnyway)) return { obstacle }
 
+  const { calibrationDate, calibrationDue, calibrationTyped } = probe
+  const hasReadings = survey && survey.status !== 'draft'
   const terms = {
+    ...!hasReadings && { calibrationDate, calibrationDue, calibrationTyped },
     ...selectUsualSetup(state, boreholeId, surveyId),
     ...setup,
     reelSerial: selectConnected(state, 'reel')?.serial ?? survey?.reelSerial ?? '',
@@ -27,7 +30,11 @@ export const admitToRun = ({ boreholeId, surveyId, recordAnyway = false, setup }
   }
 
   if (survey) return { surveyId: await dispatch(amendSurvey(survey, terms)) ? surveyId : null }
-  return { surveyId: await dispatch(addSurvey({ survey: { ...draftSurvey(state, boreholeId, probe), ...terms }, entries: [] })) }
+
+  // A draft has no readings, so the new survey replaces it unless it has notes.
+  const replacesId = selectSurveysOf(state, boreholeId).find(({ status, notes }) => status === 'draft' && !notes)?.id
+  const draft = { ...createDraftSurvey(state, boreholeId, probe), ...terms }
+  return { surveyId: await dispatch(addSurvey({ survey: draft, entries: [], replacesId })) }
 }
 
 /** How a survey is set up unless the technician says otherwise. */
@@ -43,7 +50,7 @@ export function selectUsualSetup (state, boreholeId, surveyId) {
   }
 }
 
-function draftSurvey (state, boreholeId, { serial, calibrationDate, calibrationDue, calibrationTyped }) {
+function createDraftSurvey (state, boreholeId, probe) {
   const { topDepthM, bottomDepthM, intervalM, a0AzimuthDeg } = selectBorehole(state, boreholeId)
   const { operator, goodStdDeg, fairStdDeg } = selectSettings(state)
   return {
@@ -55,15 +62,13 @@ function draftSurvey (state, boreholeId, { serial, calibrationDate, calibrationD
     exportedAt: null,
     operator,
     notes: '',
+    warningKinds: [],
     topDepthM,
     bottomDepthM,
     intervalM,
     a0AzimuthDeg,
     goodStdDeg,
     fairStdDeg,
-    probeSerial: serial,
-    calibrationDate,
-    calibrationDue,
-    calibrationTyped
+    probeSerial: probe.serial
   }
 }

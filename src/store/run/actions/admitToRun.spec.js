@@ -7,6 +7,7 @@ import { holdRecords } from '../../records'
 import { saveSettings } from '../../settings'
 import { selectSurveysOf } from '../../surveys'
 import { admitToRun } from './admitToRun'
+import { amendRunSetup } from './driveRun'
 
 let simulator
 let store
@@ -52,6 +53,13 @@ describe('a new survey', () => {
     expect(await requestAdmission()).toEqual({ obstacle: 'calibration' })
   })
 
+  it('replaces an earlier draft', async () => {
+    await connectProbe('valid')
+    await requestAdmission()
+    const { surveyId } = await requestAdmission()
+    expect(getSurveys()).toMatchObject([{ id: surveyId }])
+  })
+
   it('keeps the thresholds that were set when it started', async () => {
     await connectProbe('valid')
     await store.dispatch(saveSettings({ goodStdDeg: 0.003 }))
@@ -81,6 +89,16 @@ describe('a resumed survey', () => {
     await connectProbe('fresh')
     await requestAdmission({ surveyId })
     expect(getSurveys()[0].calibrationFlag).toBe('expired')
+  })
+
+  it('keeps a depth reference that was set on a reel connected after the start', async () => {
+    const depthReference = { markDepthM: 1, offsetM: 0.2 }
+    await connectProbe('valid')
+    const { surveyId } = await requestAdmission()
+    await settleWithin(1000, store.dispatch(connectDevice({ id: 'reel', kind: 'reel' })))
+    await store.dispatch(amendRunSetup({ id: surveyId, boreholeId }, { depthSource: 'reel', depthReference }))
+    await requestAdmission({ surveyId })
+    expect(getSurveys()[0].depthReference).toEqual(depthReference)
   })
 
   it('is refused with a different probe', async () => {

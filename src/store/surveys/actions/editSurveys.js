@@ -13,9 +13,10 @@ export const addSurvey = ({ survey, entries, replacesId }) => async dispatch => 
   return await dispatch(saveChange(added, { boreholeId: survey.boreholeId })) ? id : null
 }
 
-export function saveEntries ({ id, boreholeId }, { changes, memory }) {
+export function saveEntries ({ id, boreholeId }, { changes, memory, calibrationFlag }) {
   const stamped = changes.map(change => ({ ...change, entry: change.entry && identified(change.entry, id) }))
-  return saveChange(entriesChanged({ boreholeId, surveyId: id, changes: stamped, memory }), { boreholeId, surveyIds: [id] })
+  const action = entriesChanged({ boreholeId, surveyId: id, changes: stamped, memory, calibrationFlag })
+  return saveChange(action, { boreholeId, surveyIds: [id] })
 }
 
 export const amendSurvey = ({ id, boreholeId }, changes) => saveChange(surveyAmended({ boreholeId, surveyId: id, changes }), { boreholeId })
