@@ -12,9 +12,10 @@ export function TapGuard ({ children }) {
     return () => clearTimeout(timer)
   }, [])
 
-  return <View style={isActive && styles.blocked}>{children}</View>
+  return (
+    <View>
+      {children}
+      {isActive && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+    </View>
+  )
 }
-
-const styles = StyleSheet.create({
-  blocked: { pointerEvents: 'box-only' }
-})
