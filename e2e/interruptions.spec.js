@@ -99,6 +99,14 @@ test('a probe that reconnects as expired flags the survey at its next reading', 
   await expect(app.getSurveyRows()).toContainText('Calibration expired')
 })
 
+test('Resume says when the probe has been recalibrated since the survey began', async ({ app }) => {
+  await app.tapButtons('Back', 'Leave')
+  await app.setSimulator('Probe’s dates', 'Renewed')
+  await app.advanceTime(2000)
+  await app.tapButtons('Resume')
+  await expect(app.getText('The probe has been recalibrated')).toBeVisible()
+})
+
 test('the Skip dialog keeps its reason when the save fails', async ({ app }) => {
   await app.setSimulator('Storage', 'Full')
   await app.tapButtons('Survey options', 'Skip this depth')

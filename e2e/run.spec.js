@@ -17,7 +17,7 @@ test.describe('a run with the reel', () => {
     await app.setSimulator('Signal', 'Creeping')
     await app.chooseOption('Hands-free')
     await app.tapButtons('Start 0° pass')
-    await app.advanceUntilVisible(app.getText(/^Still settling/))
+    await app.advanceUntilVisible(app.getText(/Still settling/))
     await expect(app.panel).toContainText('Last cue: attention')
   })
 
@@ -59,6 +59,16 @@ test.describe('a run with the reel', () => {
     await expect(app.getText('Lower to 1.0 m')).toBeVisible()
   })
 
+  test('cannot be completed when no depth has both passes', async ({ app }) => {
+    await app.tapButtons('Start above a blockage')
+    await app.fillFields({ 'Deepest depth reached (m)': '0' })
+    await app.tapButtons('Skip depths below', 'Survey options', 'Skip this depth')
+    await app.fillFields({ Reason: 'Cap seized' })
+    await app.tapButtons('Skip')
+    await expect(app.getText('No depth has both passes')).toBeVisible()
+    await expect(app.getButton('Complete')).toBeHidden()
+  })
+
   test('re-takes a poor reading from the verdict in Review', async ({ app }) => {
     await app.tapButtons('Start 0° pass')
     await app.acceptReadings(4)
@@ -87,10 +97,8 @@ test.describe('a run without a reel', () => {
     await expect(app.getButton(/^2\.0 m/)).toContainText('Manual')
   })
 
-  test('does not take a double tap on Accept as confirming the next depth', async ({ app, page }) => {
-    await app.tapButtons('Accept')
-    await page.mouse.down()
-    await page.mouse.up()
+  test('does not take a double tap on Accept as confirming the next depth', async ({ app }) => {
+    await app.getButton('Accept').dblclick({ delay: 80 })
     await app.advanceTime(3000)
     await expect(app.getButton('Confirm 1.5 m and read')).toBeEnabled()
   })

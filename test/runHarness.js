@@ -2,7 +2,7 @@ import { createRun, DEFAULT_THRESHOLDS, depthRows, runSummary, step } from '../s
 import { buildSamples, buildSeries, CASING_TILTS, SAMPLE_PERIOD_MS } from './builders'
 
 export const RUN_SURVEY = { topDepthM: 0.5, bottomDepthM: 5, intervalM: 0.5, ...DEFAULT_THRESHOLDS }
-export const DEFAULT_CONDITIONS = { mode: 'tap', hasProbe: true, hasReel: true, usesMarks: false, offsetM: 0, isForeground: true }
+const DEFAULT_CONDITIONS = { mode: 'tap', hasProbe: true, hasReel: true, usesMarks: false, offsetM: 0, isForeground: true }
 
 /**
  * Drives the run state machine over the CASING_TILTS borehole, and records its `cues` and `saves`.
