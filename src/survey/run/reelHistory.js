@@ -1,4 +1,5 @@
 import { newestFirst } from '../../tools/dates'
+import { wholeMillimetres } from '../../tools/units'
 import { TARGET_TOLERANCE_M } from '../depths'
 import { PASSES } from '../model'
 
@@ -29,7 +30,8 @@ export function recordDisconnection (history) {
 }
 
 export function recordEncoder ({ lastEncoderM, jumpToleranceM, depthJump }, encoderM, offsetM) {
-  const hasJumped = lastEncoderM !== null && jumpToleranceM !== null && Math.abs(encoderM - lastEncoderM) > jumpToleranceM
+  const hasJumped = lastEncoderM !== null && jumpToleranceM !== null &&
+    wholeMillimetres(Math.abs(encoderM - lastEncoderM)) > wholeMillimetres(jumpToleranceM)
   return {
     lastEncoderM: encoderM,
     jumpToleranceM: null,

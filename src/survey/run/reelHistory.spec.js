@@ -1,4 +1,11 @@
 import { RunHarness } from '../../../test/runHarness'
+import { recordEncoder } from './reelHistory'
+
+describe('recordEncoder', () => {
+  it.each([[24.55, null], [24.551, { fromM: 24.5, toM: 24.551 }]])('from 24.5 m to %d m has depthJump %j', (encoderM, expected) => {
+    expect(recordEncoder({ lastEncoderM: 24.5, jumpToleranceM: 0.05, depthJump: null }, encoderM, 0).depthJump).toEqual(expected)
+  })
+})
 
 describe('a reel reconnect', () => {
   function reconnectReelAt (depthM, conditions) {
