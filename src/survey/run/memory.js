@@ -25,12 +25,12 @@ export function addSuspect (memory, warning, indexes) {
   return { ...memory, suspects: [...otherSuspects, { ...warning, indexes }] }
 }
 
-/** Removes `positions` from the redo queue and from the suspects. Returns the same object when both are empty. */
+/** Removes `positions` from the redo queue and the suspects. Returns the same object if neither has any, so it is not rewritten. */
 export function clearPositions (memory, positions) {
-  if (memory.redo.length === 0 && memory.suspects.length === 0) return memory
   const keys = new Set(positions.map(getPositionKey))
   const redo = memory.redo.filter(position => !keys.has(getPositionKey(position)))
-  return { ...memory, redo, suspects: clearSuspects(memory.suspects, positions) }
+  const nextMemory = { ...memory, redo, suspects: clearSuspects(memory.suspects, positions) }
+  return countPositions(nextMemory) === countPositions(memory) ? memory : nextMemory
 }
 
 /** Removes the ambiguous 180° warnings that `firstPassMistake` explains. */
@@ -42,6 +42,10 @@ export function clearAmbiguousWarnings (memory, firstPassMistake) {
 
 export function getWarningKinds ({ overruled, suspects }) {
   return MISTAKE_KINDS.filter(kind => [...overruled, ...suspects].some(warning => warning.kind === kind))
+}
+
+function countPositions ({ redo, suspects }) {
+  return suspects.reduce((count, suspect) => count + suspect.indexes.length, redo.length)
 }
 
 function clearSuspects (suspects, positions) {

@@ -29,6 +29,10 @@ export function recordDisconnection (history) {
   return { ...history, jumpToleranceM: history.jumpToleranceM ?? TARGET_TOLERANCE_M }
 }
 
+export function clearDepthJump (history) {
+  return { ...history, depthJump: null }
+}
+
 export function recordEncoder ({ lastEncoderM, jumpToleranceM, depthJump }, encoderM, offsetM) {
   const hasJumped = lastEncoderM !== null && jumpToleranceM !== null &&
     wholeMillimetres(Math.abs(encoderM - lastEncoderM)) > wholeMillimetres(jumpToleranceM)

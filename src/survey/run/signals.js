@@ -3,7 +3,7 @@ import { measure } from '../filter'
 import { addSample, EMPTY_WINDOW, isReadable } from '../sampleWindow'
 import { hasWaitedTooLong, measureWhenSteady } from '../steadiness'
 import { offer } from './candidate'
-import { recordDisconnection, recordEncoder } from './reelHistory'
+import { clearDepthJump, recordDisconnection, recordEncoder } from './reelHistory'
 import { aim, cue, obstacleOf, outcome } from './runState'
 
 // Settling changes the median tilt by less than this. A pull to the next cable mark usually changes it by more.
@@ -64,7 +64,7 @@ export function onConditions (state, { conditions }) {
 
 // A new offsetM resolves a depth jump. It also invalidates the window and the candidate, whose depth used the old one.
 function applyNewOffset (state) {
-  const next = { ...state, reelHistory: { ...state.reelHistory, depthJump: null } }
+  const next = { ...state, reelHistory: clearDepthJump(state.reelHistory) }
   return voidWindow(next.candidate && !next.saving ? aim(next) : next, 'off-target')
 }
 

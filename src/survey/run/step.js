@@ -1,5 +1,6 @@
 import { EMPTY_WINDOW } from '../sampleWindow'
 import { onAccept, onRetake } from './candidate'
+import { clearDepthJump } from './reelHistory'
 import { onGoBack, onKeep, onRestart, onRevisit, onSkip } from './route'
 import { aim, obstacleOf, outcome } from './runState'
 import { onSaved, onSaveFailed } from './saving'
@@ -21,7 +22,7 @@ const TAPS = {
   skip: onSkip,
   'go-back': onGoBack,
   restart: onRestart,
-  'trust-reel': state => outcome({ ...state, reelHistory: { ...state.reelHistory, depthJump: null } })
+  'trust-reel': state => outcome({ ...state, reelHistory: clearDepthJump(state.reelHistory) })
 }
 
 /**

@@ -1,8 +1,9 @@
 import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { attributeToFirstPass, depthAt, hasBothPasses, hasDepthsToRead, surveyConcerns } from '../../../survey'
+import { depthAt, hasBothPasses, hasDepthsToRead, surveyConcerns } from '../../../survey'
 import { Button, Notice, Row, Stack, Text } from '../../../ui'
+import { RemedyNotice } from '../../components/RemedyNotice'
 import { useUnits } from '../../hooks/useUnits'
 
 const DEPTHS_AT_FIRST = 4
@@ -40,20 +41,8 @@ export function Verdict ({ record, previousRows, onRemedy }) {
 function MistakeNotice ({ mistake, survey, onRemedy }) {
   const { t } = useTranslation()
   const position = { pass: mistake.pass, depth: useUnits().length(depthAt(survey, mistake.fromIndex)) }
-  const createAction = (label, mistakeToUndo) => ({ label, onPress: () => onRemedy({ type: 'go-back', mistake: mistakeToUndo }) })
-  const text = t('verdict.overruled', position)
-
-  return (
-    <Notice
-      tone="fair"
-      title={t(`warning.${mistake.kind}.title`)}
-      text={mistake.isAmbiguous ? `${text} ${t('warning.ambiguous')}` : text}
-      actions={[
-        createAction(t('verdict.retakeFrom', position), mistake),
-        mistake.isAmbiguous && createAction(t('warning.retakeFirstPass'), attributeToFirstPass(mistake))
-      ]}
-    />
-  )
+  const remedyAction = { label: t('verdict.retakeFrom', position), onPress: () => onRemedy({ type: 'go-back', mistake }) }
+  return <RemedyNotice warning={mistake} text={t('verdict.overruled', position)} remedyAction={remedyAction} onRunEvent={onRemedy} />
 }
 
 function Concern ({ index, depthM, reason, passes, onRemedy }) {

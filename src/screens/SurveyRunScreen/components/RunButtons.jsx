@@ -1,10 +1,9 @@
-import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
 import { selectReadingMode } from '../../../store/settings'
 import { useStyles } from '../../../styles'
-import { Button, DOUBLE_TAP_MS, Meter, Row, Text } from '../../../ui'
+import { Button, Meter, Row, Text, useDoubleTapGuard } from '../../../ui'
 import { useLive } from '../../hooks/useLive'
 import { useUnits } from '../../hooks/useUnits'
 
@@ -13,7 +12,8 @@ export function RunButtons ({ run, record: { survey }, controls }) {
   const units = useUnits()
   const styles = useStyles(buildStyles)
   const mode = useSelector(selectReadingMode)
-  const [isResting, rest] = useRest()
+  // The next button appears where the last one was, so the second half of a double tap must find it disabled.
+  const { isGuarded, startGuard } = useDoubleTapGuard()
 
   const { phase, candidate, obstacle, isSaving } = run
   const usesMarks = survey.depthSource === 'marks'
@@ -24,9 +24,9 @@ export function RunButtons ({ run, record: { survey }, controls }) {
       kind={kind}
       label={label}
       style={styles.button}
-      disabled={disabled || isResting || isSaving}
+      disabled={disabled || isGuarded || isSaving}
       onPress={() => {
-        rest()
+        startGuard()
         act()
       }}
     />
@@ -72,17 +72,6 @@ function ReadProgress ({ gaugeName }) {
   const styles = useStyles(buildStyles)
   const progress = useLive('gauges', gauges => Math.min(gauges.windowFullness, gauges[gaugeName]))
   return <Meter label={t('run.reading')} value={progress} style={styles.progress} />
-}
-
-// The next button appears where the last one was, so the second half of a double tap must find it disabled.
-function useRest () {
-  const [isResting, setResting] = useState(false)
-  useEffect(() => {
-    if (!isResting) return undefined
-    const timer = setTimeout(() => setResting(false), DOUBLE_TAP_MS)
-    return () => clearTimeout(timer)
-  }, [isResting])
-  return [isResting, () => setResting(true)]
 }
 
 const buildStyles = ({ fonts, space }) => ({

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next'
 
-import { attributeToFirstPass, depthAt } from '../../../survey'
-import { Notice } from '../../../ui'
+import { depthAt } from '../../../survey'
+import { RemedyNotice } from '../../components/RemedyNotice'
 import { useUnits } from '../../hooks/useUnits'
 
 /** Names the likely mistake behind the reading on offer, and offers its remedy. */
 export function WarningNotice ({ candidate: { warning, remedy }, survey, controls }) {
   const { t } = useTranslation()
   const units = useUnits()
-  const { kind, pass, fromIndex, turn, shift, isAmbiguous } = warning
+  const { kind, pass, fromIndex, turn, shift } = warning
   const depth = units.length(depthAt(survey, fromIndex))
 
   const onPress = {
@@ -24,18 +24,6 @@ export function WarningNotice ({ candidate: { warning, remedy }, survey, control
     direction: t(shift > 0 ? 'warning.higher' : 'warning.lower')
   })
 
-  const retakeFirstPass = isAmbiguous && {
-    label: t('warning.retakeFirstPass'),
-    onPress: () => controls.send({ type: 'go-back', mistake: attributeToFirstPass(warning) })
-  }
-
-  return (
-    <Notice
-      isUrgent
-      tone="fair"
-      title={t(`warning.${kind}.title`)}
-      text={isAmbiguous ? `${text} ${t('warning.ambiguous')}` : text}
-      actions={[{ label: t(`warning.remedy.${remedy}`, { depth }), onPress }, retakeFirstPass]}
-    />
-  )
+  const remedyAction = { label: t(`warning.remedy.${remedy}`, { depth }), onPress }
+  return <RemedyNotice isUrgent warning={warning} text={text} remedyAction={remedyAction} onRunEvent={controls.send} />
 }
